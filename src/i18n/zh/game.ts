@@ -1,0 +1,65 @@
+export const game = {
+  outcomes: { player: '闲家', banker: '庄家', tie: '和局' },
+  letters: { player: '闲', banker: '庄', tie: '和' },
+  results: { player: '闲家赢', banker: '庄家赢', tie: '本局为和' },
+  wins: '赢',
+  hand: '{{side}}：{{cards}}，{{total, number}} 点',
+  naturalHand: '{{side}}：{{cards}}，例牌 {{total, number}} 点',
+  emptyHand: '{{side}}：尚未发牌',
+  tallies: '闲 {{player, number}}，庄 {{banker, number}}，和 {{tie, number}}',
+  slots: { first: '{{side}}第一张牌', second: '{{side}}第二张牌', third: '{{side}}第三张牌' },
+  nextCard: '下一张：{{slot}}',
+  reasons: {
+    initial_cards: '双方先各发两张牌。',
+    natural: '{{side}}例牌 {{total, number}} 点，双方都不补牌。',
+    twoNaturals: '双方都是例牌，都不补牌。',
+    player_draws: '闲家 {{playerTotal, number}} 点；0 至 5 点须补牌。',
+    banker_draws_after_stand: '闲家 {{playerTotal, number}} 点停牌，庄家 {{bankerTotal, number}} 点补牌。',
+    banker_stands_after_stand: '闲家 {{playerTotal, number}} 点停牌，庄家 {{bankerTotal, number}} 点停牌。',
+    banker_draws_by_table:
+      '闲家第三张为 {{thirdCardValue, number}} 点，庄家 {{bankerTotal, number}} 点补牌。',
+    banker_stands_by_table:
+      '闲家第三张为 {{thirdCardValue, number}} 点，庄家 {{bankerTotal, number}} 点停牌。',
+  },
+  rules: {
+    natural: '头两张牌合计 8 或 9 点即为例牌，此时双方都不再补牌。',
+    player: '闲家 0 至 5 点补牌，6 或 7 点停牌。',
+    banker_after_stand: '闲家停牌时，庄家 0 至 5 点补牌，6 或 7 点停牌。',
+    bankerAlways: '庄家 0 至 {{total, number}} 点时，无论闲家第三张是什么都要补牌。',
+    bankerNever: '庄家 {{total, number}} 点时，无论闲家第三张是什么都停牌。',
+    bankerExcept: '庄家 {{total, number}} 点时，除非闲家第三张是 {{value, number}} 点，否则都要补牌。',
+    bankerRange:
+      '庄家 {{total, number}} 点时，只有闲家第三张是 {{first, number}} 至 {{last, number}} 点才补牌。',
+    bankerPair:
+      '庄家 {{total, number}} 点时，只有闲家第三张是 {{first, number}} 或 {{last, number}} 点才补牌。',
+  },
+  table: {
+    twoCardRows: '闲家，以及闲家停牌后的庄家',
+    twoCardColumns: '点数 →',
+    bankerRows: '↓ 庄家点数',
+    bankerColumns: '闲家第三张牌 →',
+    draw: '补',
+    stand: '停',
+    legend: '<b>补</b>为补牌，<b>停</b>为停牌。橙色格子决定了本课的示例牌局。',
+  },
+  decks: '副数',
+  deckCount_one: '1 副牌',
+  deckCount_other: '{{count}} 副牌',
+  shoeCount_one: '1 靴',
+  shoeCount_other: '{{count, number}} 靴',
+  commission: '佣金',
+  lowCommission: '佣金低于 {{breakEven}}% 时，押庄的期望值为正。真实的赌桌不会提供这样的条件。',
+  seed: '随机种子',
+  optionalSeed: '随机种子（选填）',
+  randomSeed: '随机',
+};
+
+export const roads = {
+  title: '路单',
+  names: { bead: '珠盘路', big: '大路', bigEye: '大眼仔', small: '小路', cockroach: '曱甴路' },
+  pages: { main: '珠盘路 · 大路', bead: '珠盘路', big: '大路', derived: '下三路' },
+  marks: { ...game.outcomes, red: '红', blue: '蓝' },
+  summary_one: '{{road}}，共 1 格：{{latest}}',
+  summary_other: '{{road}}，共 {{count}} 格，最近为 {{latest}}',
+  emptySummary: '{{road}}，暂无记录',
+};
