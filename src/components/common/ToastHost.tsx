@@ -1,0 +1,58 @@
+import { AccessibilityInfo } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { SPACING } from '../../styles/theme';
+import { createThemedStyles } from '../../styles/useTheme';
+import { HEADER_HEIGHT } from '../layout/ScreenHeader';
+import { AppText } from './AppText';
+import { Card } from './Card';
+import { Icon } from './Icon';
+
+const TOAST_TYPES = {
+  success: { icon: 'checkmark-circle', color: 'successText', visibilityTime: 2500 },
+  error: { icon: 'alert-circle', color: 'dangerText', visibilityTime: 6000 },
+} as const;
+type ToastType = keyof typeof TOAST_TYPES;
+
+export function showToast(type: ToastType, text: string): void {
+  Toast.show({ type, text1: text, visibilityTime: TOAST_TYPES[type].visibilityTime });
+  AccessibilityInfo.announceForAccessibility(text);
+}
+
+function ToastCard({ type, text }: { type: ToastType; text?: string }) {
+  const styles = useStyles();
+  if (text === undefined) return null;
+  return (
+    <Card style={styles.toast}>
+      <Icon name={TOAST_TYPES[type].icon} color={TOAST_TYPES[type].color} size={22} />
+      <AppText variant="smallBold" style={styles.text}>
+        {text}
+      </AppText>
+    </Card>
+  );
+}
+
+const TOAST_CONFIG: ToastConfig = {
+  success: ({ text1 }) => <ToastCard type="success" text={text1} />,
+  error: ({ text1 }) => <ToastCard type="error" text={text1} />,
+};
+
+/** Shows toasts below the header, so that they cover neither Back nor a footer's main action. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT + SPACING.small} />;
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  toast: {
+    maxWidth: '92%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.small,
+    paddingVertical: SPACING.medium,
+    borderWidth: 1,
+    borderColor: colors.strongBorder,
+  },
+  text: { flexShrink: 1 },
+}));

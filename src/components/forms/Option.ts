@@ -1,0 +1,20 @@
+export interface Option<Value> {
+  value: Value;
+  label: string;
+}
+
+/** The props of a control that selects one of several options. */
+export interface SelectorProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+export function buildOptions<Value>(
+  values: readonly Value[],
+  getLabel: (value: Value) => string,
+): Option<Value>[] {
+  return values.map((value) => ({ value, label: getLabel(value) }));
+}

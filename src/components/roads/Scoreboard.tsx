@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+
+import type { Outcome } from '../../engine/types';
+import { CONTENT_WIDTH, SPACING } from '../../styles/theme';
+import { AppText } from '../common/AppText';
+import { SpacedRow } from '../layout/SpacedRow';
+import { Tallies } from '../table/Tallies';
+import { RoadsPanel } from './RoadsPanel';
+
+/** The tallies and roads, filling the space between the table surface and the footer. */
+export function Scoreboard({ outcomes, note }: { outcomes: readonly Outcome[]; note: string }) {
+  return (
+    <View style={styles.scoreboard}>
+      <SpacedRow style={styles.tallyRow}>
+        <Tallies outcomes={outcomes} />
+        <AppText variant="small" color="secondaryText" boldColor="secondaryText" isFixed>
+          {note}
+        </AppText>
+      </SpacedRow>
+      <RoadsPanel outcomes={outcomes} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  scoreboard: {
+    ...CONTENT_WIDTH,
+    flex: 1,
+    gap: SPACING.small,
+    paddingHorizontal: SPACING.large,
+    paddingVertical: SPACING.small,
+  },
+  tallyRow: { paddingHorizontal: SPACING.tiny },
+});
