@@ -1,0 +1,111 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { buildOptions } from '../../../components/forms/Option';
+import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { Surface } from '../../../components/layout/Surface';
+import { Scoreboard } from '../../../components/roads/Scoreboard';
+import { BeadStrip } from '../../../components/table/BeadStrip';
+import { describeProgress, describeReason } from '../../../components/table/describeHand';
+import { HandView } from '../../../components/table/HandView';
+import { TablePrompt } from '../../../components/table/TablePrompt';
+import type { HandBet } from '../../../engine/replayBets';
+import {
+  type CardShoe,
+  countRemainingCards,
+  getTableState,
+  listHandBoundaries,
+  type ResultShoe,
+  type ShoeContent,
+} from '../../../engine/shoe';
+import { describeBet } from './describeBet';
+import { PlaybackControls } from './PlaybackControls';
+import { usePlayback } from './usePlayback';
+
+const STEP_SIZES = ['hand', 'card'] as const;
+
+interface ReplayProps<Shoe> {
+  shoe: Shoe;
+  /** Null shows the shoe alone. */
+  bets: HandBet[] | null;
+}
+
+function listPositionsUpTo(lastPosition: number): number[] {
+  return Array.from({ length: lastPosition + 1 }, (_, position) => position);
+}
+
+/** A position is the number of cards dealt. */
+function CardReplay({ shoe, bets }: ReplayProps<CardShoe>) {
+  const { t } = useTranslation();
+  const [stepSize, setStepSize] = useState<(typeof STEP_SIZES)[number]>('hand');
+  const boundaries = useMemo(() => listHandBoundaries(shoe.cards), [shoe.cards]);
+  const cardPositions = useMemo(() => listPositionsUpTo(shoe.cards.length), [shoe.cards]);
+  const playback = usePlayback(stepSize === 'hand' ? boundaries : cardPositions);
+
+  const cards = shoe.cards.slice(0, playback.position);
+  const { hand, handNumber, earlierCards, outcomes } = getTableState(cards);
+  const prompt = bets
+    ? describeBet(t, bets, handNumber - 1, outcomes.length === handNumber)
+    : { title: describeProgress(t, hand) };
+
+  return (
+    <>
+      <Surface shape="topPanel">
+        <HandView hand={hand} earlierCards={earlierCards} />
+        <TablePrompt {...prompt} detail={describeReason(t, hand)} />
+      </Surface>
+      <Scoreboard
+        outcomes={outcomes}
+        note={t('shoe.cardsLeft', { count: countRemainingCards({ ...shoe, cards }) })}
+      />
+      <PlaybackControls playback={playback} handNumber={handNumber} handCount={boundaries.length - 1}>
+        <SegmentedControl
+          label={t('replay.stepSize')}
+          options={buildOptions(STEP_SIZES, (size) => t(`replay.stepSizes.${size}`))}
+          value={stepSize}
+          onChange={setStepSize}
+        />
+      </PlaybackControls>
+    </>
+  );
+}
+
+/** A position is the number of results. */
+function ResultReplay({ shoe, bets }: ReplayProps<ResultShoe>) {
+  const { t } = useTranslation();
+  const positions = useMemo(() => listPositionsUpTo(shoe.outcomes.length), [shoe.outcomes]);
+  const playback = usePlayback(positions);
+
+  const outcomes = shoe.outcomes.slice(0, playback.position);
+  const latestOutcome = outcomes.at(-1);
+  const handNumber = Math.max(outcomes.length, 1);
+  const result = t(latestOutcome ? `game.results.${latestOutcome}` : 'replay.start');
+
+  return (
+    <>
+      <Surface shape="topPanel">
+        <BeadStrip
+          outcomes={outcomes}
+          showsNextSlot={outcomes.length < shoe.outcomes.length}
+          onPressBead={(index) => playback.seekToStep(index + 1)}
+        />
+        {bets ? (
+          <TablePrompt {...describeBet(t, bets, handNumber - 1, outcomes.length > 0)} detail={result} />
+        ) : (
+          <TablePrompt title={result} />
+        )}
+      </Surface>
+      <Scoreboard outcomes={outcomes} note={t('shoe.results.count', { count: outcomes.length })} />
+      <PlaybackControls playback={playback} handNumber={handNumber} handCount={shoe.outcomes.length} />
+    </>
+  );
+}
+
+/** Everything below the header of a replay screen. */
+export function ReplayView({ shoe, bets }: ReplayProps<ShoeContent>) {
+  return shoe.mode === 'results' ? (
+    <ResultReplay shoe={shoe} bets={bets} />
+  ) : (
+    <CardReplay shoe={shoe} bets={bets} />
+  );
+}

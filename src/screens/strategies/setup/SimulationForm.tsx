@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ScreenScroll } from '../../../components/layout/ScreenContent';
+import { LIMITS } from '../../../config/limits';
+import type { SimulationOptions } from '../../../storage/records/preferenceRecords';
+import type { Shoe } from '../../../storage/records/shoeRecord';
+import type { Strategy } from '../../../stores/strategies/strategy';
+import { useAction } from '../../hooks/useAction';
+import { useGate } from '../../hooks/useGate';
+import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { RunFooter } from './RunFooter';
+import { createSetupDraft, createSetupSchema } from './setupDraft';
+import { ShoeSourceCard } from './ShoeSourceCard';
+import { StrategyChooser } from './StrategyChooser';
+import { TableSettingsCard } from './TableSettingsCard';
+import { useStartRun } from './useStartRun';
+
+const FIELD_ORDER = ['shoeCount', 'commissionPct', 'tableMaximum', 'shoesPerSession', 'seed'] as const;
+
+interface SimulationFormProps {
+  library: Strategy[];
+  /** Newest first. */
+  endedShoes: Shoe[];
+  isComparison: boolean;
+  initialStrategyIds: string[];
+  /** Null for random shoes. */
+  initialShoeIds: string[] | null;
+  initialOptions: SimulationOptions;
+}
+
+export function SimulationForm({
+  library,
+  endedShoes,
+  isComparison,
+  initialStrategyIds,
+  initialShoeIds,
+  initialOptions,
+}: SimulationFormProps) {
+  const { t } = useTranslation();
+  const runGated = useGate();
+  const { startRun, hasFailed } = useStartRun();
+  const [strategyIds, setStrategyIds] = useState(initialStrategyIds);
+  const [shoeIds, setShoeIds] = useState(initialShoeIds);
+
+  const strategies = strategyIds.flatMap((id) => library.filter((strategy) => strategy.id === id));
+  const chosenShoeIds = new Set(shoeIds);
+  const recordedShoes = shoeIds && endedShoes.filter(({ id }) => chosenShoeIds.has(id)).reverse();
+  const { form, createSubmitHandler } = useValidatedForm(
+    createSetupSchema(recordedShoes),
+    createSetupDraft(initialOptions),
+    FIELD_ORDER,
+  );
+
+  const handleRun = useAction(createSubmitHandler((options) => startRun(strategies, options, recordedShoes)));
+
+  function findBlockingReason(): string | null {
+    if (isComparison && strategies.length < LIMITS.minComparisonSize) return t('simulation.needsStrategies');
+    if (strategies.length === 0) return t('simulation.needsStrategy');
+    if (recordedShoes && strategies.some(({ locked }) => locked)) return t('simulation.lockedBacktest');
+    return recordedShoes?.length === 0 ? t('simulation.needsShoes') : null;
+  }
+
+  return (
+    <>
+      <ScreenScroll>
+        <StrategyChooser
+          library={library}
+          strategies={strategies}
+          isComparison={isComparison}
+          onChoose={setStrategyIds}
+        />
+        <ShoeSourceCard
+          form={form}
+          endedShoes={endedShoes}
+          recordedShoes={recordedShoes}
+          onChoose={setShoeIds}
+        />
+        <TableSettingsCard form={form} recordedShoes={recordedShoes} />
+      </ScreenScroll>
+      <RunFooter
+        blockingReason={findBlockingReason()}
+        hasFailed={hasFailed}
+        onRun={() => runGated(handleRun)}
+      />
+    </>
+  );
+}
