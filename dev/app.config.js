@@ -1,0 +1,10 @@
+const { name, slug, version, orientation, userInterfaceStyle } = require('../app.json').expo;
+
+module.exports = {
+  name,
+  slug,
+  version,
+  orientation,
+  userInterfaceStyle,
+  web: { favicon: '../assets/favicon.png' },
+};
