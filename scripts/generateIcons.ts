@@ -23,16 +23,16 @@ const ICONS = [
   { name: 'adaptive-icon', pixelSize: 1024, viewSize: 200 },
   { name: 'monochrome-icon', pixelSize: 1024, viewSize: 200, isMonochrome: true },
   { name: 'splash', pixelSize: 1024, viewSize: 128 },
+  { name: 'splash-dark', pixelSize: 1024, viewSize: 128, outlineColor: COLORS_BY_SCHEME.dark.surface },
 ];
 
 /** In monochrome the result is a mask: white is opaque and black is transparent. */
-function drawMark(isMonochrome: boolean): string {
+function drawMark(isMonochrome: boolean, outlineColor: string): string {
   const inkColor = isMonochrome ? 'black' : COLORS.suitBlack;
-  const outline = isMonochrome ? 'stroke="black"' : `stroke="${COLORS.surface}"`;
   const cards = CARDS.map(
     ({ transform, fill }) =>
       `<rect transform="${transform}" width="50" height="70" rx="8" fill="${isMonochrome ? 'white' : fill}"
-        ${outline} stroke-width="5" paint-order="stroke"/>`,
+        stroke="${outlineColor}" stroke-width="5" paint-order="stroke"/>`,
   );
   return `${cards.join('')}
     <g transform="${CARDS[2].transform}" fill="${inkColor}">
@@ -41,12 +41,17 @@ function drawMark(isMonochrome: boolean): string {
     </g>`;
 }
 
-function buildPage({ viewSize, background = 'none', isMonochrome = false }: (typeof ICONS)[number]): string {
+function buildPage({
+  viewSize,
+  background = 'none',
+  isMonochrome = false,
+  outlineColor = COLORS.surface,
+}: (typeof ICONS)[number]): string {
   const start = -viewSize / 2;
   const mark = isMonochrome
-    ? `<mask id="mark">${drawMark(true)}</mask>
+    ? `<mask id="mark">${drawMark(true, 'black')}</mask>
        <rect x="${start}" y="${start}" width="100%" height="100%" mask="url(#mark)"/>`
-    : drawMark(false);
+    : drawMark(false, outlineColor);
   return `<style>
       @font-face { font-family: Manrope; src: url(data:font/ttf;base64,${readFileSync(FONT_PATH, 'base64')}) }
       body { margin: 0; background: ${background} }

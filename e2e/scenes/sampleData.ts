@@ -41,7 +41,7 @@ function buildStrategies(t: TFunction) {
     }),
     paroli: buildFromTemplate('paroli', 5 * millisecondsInDay),
     extreme: buildStrategy(LONGEST_NAME, {
-      rules: buildRules({ sideRule: 'always_banker', baseUnit: 333_333, bankroll: 10_000_000, betTie: true }),
+      rules: buildRules({ baseUnit: 333_333, bankroll: 10_000_000, betTie: true }),
       updatedAt: getTimeBefore(400 * millisecondsInDay),
     }),
   };

@@ -24,8 +24,15 @@ export function buildHistogram(sortedValues: Float64Array): Histogram {
   const minimum = sortedValues[0];
   const maximum = sortedValues[sortedValues.length - 1];
   const binWidth = chooseBinWidth((maximum - minimum) / TARGET_BIN_COUNT);
-  const firstBin = Math.ceil(minimum / binWidth);
-  const counts = new Array<number>(Math.ceil(maximum / binWidth) - firstBin + 1).fill(0);
-  sortedValues.forEach((value) => counts[Math.ceil(value / binWidth) - firstBin]++);
+
+  // Bin `n` ends at `n × binWidth`. A negative minimum on a boundary joins the bin above it, so that sessions
+  // which lost the whole bankroll are not split from those which kept a fraction of a unit.
+  const firstBin = minimum < 0 ? Math.floor(minimum / binWidth) + 1 : Math.ceil(minimum / binWidth);
+  function getBinIndex(value: Money): number {
+    return Math.max(Math.ceil(value / binWidth) - firstBin, 0);
+  }
+
+  const counts = new Array<number>(getBinIndex(maximum) + 1).fill(0);
+  sortedValues.forEach((value) => counts[getBinIndex(value)]++);
   return { start: (firstBin - 1) * binWidth, binWidth, counts };
 }

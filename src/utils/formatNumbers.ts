@@ -4,11 +4,11 @@ import type { Money } from '../engine/types';
 const MINUS_SIGN = '−';
 
 // English and Chinese group digits and mark decimals alike.
-const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { maximumFractionDigits: 2 });
+const NUMBER_FORMAT = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 });
 
-/** Formats `value` with grouped digits and at most two decimals. */
+/** Formats `value` with grouped digits, and with two decimals unless it rounds to a whole number. */
 export function formatNumber(value: number): string {
-  const digits = NUMBER_FORMAT.format(Math.abs(value));
+  const digits = NUMBER_FORMAT.format(Math.abs(value)).replace('.00', '');
   return value < 0 && digits !== '0' ? MINUS_SIGN + digits : digits;
 }
 

@@ -4,6 +4,9 @@ import { acceptInput, type ParseResult, rejectInput } from './parseResult';
 /** Zero-width and direction marks, which chat apps and web pages add to copied text. */
 const INVISIBLE_CHARACTER = /[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/;
 
+/** Spaces, and the Halfwidth and Fullwidth Forms block. */
+const WIDTH_VARIANT = /[\s\uFF00-\uFFEF]/;
+
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
@@ -13,7 +16,7 @@ export function truncateCodePoints(text: string, maxLength: number): string {
 }
 
 /**
- * Returns `text` trimmed and in NFKC, which turns full-width characters into ASCII.
+ * Returns `text` trimmed, with full-width characters turned into ASCII.
  * The first character whose normal form fails `allowedCharacter` is reported with its position, from 1.
  */
 export function normalizeInput(text: string, allowedCharacter: RegExp): ParseResult<string> {
@@ -21,8 +24,9 @@ export function normalizeInput(text: string, allowedCharacter: RegExp): ParseRes
   let normalizedText = '';
   for (const [index, character] of Array.from(text).entries()) {
     if (INVISIBLE_CHARACTER.test(character)) continue;
-    const normalizedCharacter = character.normalize('NFKC');
-    if (normalizedCharacter.length !== 1 || !allowedCharacter.test(normalizedCharacter)) {
+    // NFKC would also turn a superscript into a digit, and so read 10³ as 103.
+    const normalizedCharacter = WIDTH_VARIANT.test(character) ? character.normalize('NFKC') : character;
+    if (!allowedCharacter.test(normalizedCharacter)) {
       return rejectInput({ code: 'unexpected_character', character, position: index + 1 });
     }
     normalizedText += normalizedCharacter;

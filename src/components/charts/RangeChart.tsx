@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { scaleLinear } from 'd3-scale';
 import { Fragment } from 'react';
 import { Circle, Line, Rect } from 'react-native-svg';
@@ -8,13 +9,14 @@ import type { Money } from '../../engine/types';
 import type { ColorName } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 import { formatSignedNumber } from '../../utils/formatNumbers';
-import { SvgLabel } from '../art/SvgLabel';
+import { AppText } from '../common/AppText';
 import { HorizontalAxis, PLOT_MARGINS } from './Axes';
 import { ChartCanvas } from './ChartCanvas';
 
 const ROW_HEIGHT = 48;
 const BOX_HEIGHT = 16;
 const MIN_BOX_WIDTH = 12;
+const TICK_COUNT = 4;
 
 interface Range {
   label: string;
@@ -31,7 +33,7 @@ export function RangeChart({ ranges, summary }: { ranges: Range[]; summary: stri
 
   function renderRanges(width: number) {
     const domain = [Math.min(-1, ...extremes), Math.max(1, ...extremes)];
-    const scale = scaleLinear(domain, [MIN_BOX_WIDTH / 2, width - MIN_BOX_WIDTH / 2]).nice();
+    const scale = scaleLinear(domain, [MIN_BOX_WIDTH / 2, width - MIN_BOX_WIDTH / 2]).nice(TICK_COUNT);
 
     function getX(amount: Money): number {
       return scale(convertToUnits(amount));
@@ -48,15 +50,12 @@ export function RangeChart({ ranges, summary }: { ranges: Range[]; summary: stri
           strokeDasharray="3 3"
         />
         <HorizontalAxis scale={scale} formatTick={formatSignedNumber} width={width} height={height} />
-        {ranges.map(({ label, color, risk }, index) => {
+        {ranges.map(({ color, risk }, index) => {
           const y = index * ROW_HEIGHT + 30;
           const boxWidth = Math.max(getX(risk.percentile75) - getX(risk.percentile25), MIN_BOX_WIDTH);
           const boxCenter = getX((risk.percentile25 + risk.percentile75) / 2);
           return (
             <Fragment key={index}>
-              <SvgLabel x={0} y={y - 20} anchor="start" size={12} weight={700} color={color}>
-                {label}
-              </SvgLabel>
               <Line
                 x1={getX(risk.percentile5)}
                 x2={getX(risk.percentile95)}
@@ -83,5 +82,25 @@ export function RangeChart({ ranges, summary }: { ranges: Range[]; summary: stri
     );
   }
 
-  return <ChartCanvas height={height} summary={summary} renderChart={renderRanges} />;
+  return (
+    <View>
+      <ChartCanvas height={height} summary={summary} renderChart={renderRanges} />
+      {ranges.map(({ label, color }, index) => (
+        <AppText
+          key={index}
+          variant="label"
+          color={color}
+          numberOfLines={1}
+          isFixed
+          aria-hidden
+          style={[styles.label, { top: index * ROW_HEIGHT }]}
+        >
+          {label}
+        </AppText>
+      ))}
+    </View>
+  );
 }
+
+// Labels are drawn over the chart, because SVG text cannot shorten a long name with an ellipsis.
+const styles = StyleSheet.create({ label: { position: 'absolute', maxWidth: '100%' } });

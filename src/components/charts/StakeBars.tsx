@@ -29,6 +29,8 @@ export function StakeBars({ stakes, slotCount, highlightIndex = Infinity }: Stak
   const { t } = useTranslation();
   const { colors } = useTheme();
   const largestStake = Math.max(...stakes);
+  // Equal stakes are drawn at a quarter of the height, so that they do not look like the top of a progression.
+  const fullHeightStake = Math.max(largestStake, 4 * Math.min(...stakes));
 
   function renderBars(width: number) {
     const slotWidth = (width + BAR_GAP) / slotCount;
@@ -38,7 +40,7 @@ export function StakeBars({ stakes, slotCount, highlightIndex = Infinity }: Stak
       barWidth / (formatNumber(largestStake).length * DIGIT_WIDTH_RATIO),
     );
     return stakes.map((stake, index) => {
-      const barHeight = Math.max((stake / largestStake) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
+      const barHeight = Math.max((stake / fullHeightStake) * MAX_BAR_HEIGHT, MIN_BAR_HEIGHT);
       const fill = index >= highlightIndex ? colors.accent : colors.primaryText;
       return (
         <Fragment key={index}>

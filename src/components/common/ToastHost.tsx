@@ -1,32 +1,37 @@
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
 import { SPACING } from '../../styles/theme';
-import { createThemedStyles } from '../../styles/useTheme';
+import { useTheme } from '../../styles/useTheme';
 import { HEADER_HEIGHT } from '../layout/ScreenHeader';
 import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 
 const TOAST_TYPES = {
-  success: { icon: 'checkmark-circle', color: 'successText', visibilityTime: 2500 },
-  error: { icon: 'alert-circle', color: 'dangerText', visibilityTime: 6000 },
+  success: { icon: 'checkmark-circle', fill: 'text', visibilityTime: 2500 },
+  error: { icon: 'alert-circle', fill: 'dangerText', visibilityTime: 6000 },
 } as const;
 type ToastType = keyof typeof TOAST_TYPES;
 
 export function showToast(type: ToastType, text: string): void {
-  Toast.show({ type, text1: text, visibilityTime: TOAST_TYPES[type].visibilityTime });
+  Toast.show({
+    type,
+    text1: text,
+    visibilityTime: TOAST_TYPES[type].visibilityTime,
+    onPress: () => Toast.hide(),
+  });
   AccessibilityInfo.announceForAccessibility(text);
 }
 
 function ToastCard({ type, text }: { type: ToastType; text?: string }) {
-  const styles = useStyles();
+  const { colors } = useTheme();
   if (text === undefined) return null;
   return (
-    <Card style={styles.toast}>
-      <Icon name={TOAST_TYPES[type].icon} color={TOAST_TYPES[type].color} size={22} />
-      <AppText variant="smallBold" style={styles.text}>
+    <Card style={[styles.toast, { backgroundColor: colors[TOAST_TYPES[type].fill] }]}>
+      <Icon name={TOAST_TYPES[type].icon} color="onOutcome" size={22} />
+      <AppText variant="smallBold" color="onOutcome" style={styles.text}>
         {text}
       </AppText>
     </Card>
@@ -44,15 +49,13 @@ export function ToastHost() {
   return <Toast config={TOAST_CONFIG} topOffset={insets.top + HEADER_HEIGHT + SPACING.small} />;
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   toast: {
     maxWidth: '92%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.small,
     paddingVertical: SPACING.medium,
-    borderWidth: 1,
-    borderColor: colors.strongBorder,
   },
   text: { flexShrink: 1 },
-}));
+});

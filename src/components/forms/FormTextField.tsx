@@ -27,11 +27,13 @@ export function FormTextField<Draft extends FieldValues, Output>({
     rules: { deps: dependentNames },
   });
   const { ref, value, onChange, onBlur } = field;
+  // Text that is parsed into a list gets a sparse array of errors, one for each invalid entry.
+  const [error] = [fieldState.error].flat().filter(Boolean);
   return (
     <TextField
       ref={ref}
       value={value}
-      error={fieldState.error?.message}
+      error={error?.message}
       returnKeyType={nextName ? 'next' : 'done'}
       submitBehavior={nextName ? 'submit' : undefined}
       onSubmitEditing={nextName && (() => form.setFocus(nextName))}

@@ -43,6 +43,7 @@ export function TextField({
   const styles = useStyles();
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const isNumberEntered = inputProps.inputMode !== undefined && value !== '';
 
   function handleBlur() {
     setIsFocused(false);
@@ -61,8 +62,12 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          // The font follows the label, because changing it while the user types would end Pinyin composition.
-          style={[styles.input, getFontStyle(500, label), multiline && styles.multilineInput]}
+          // Text follows the label's font, because changing it while the user types would end Pinyin composition.
+          style={[
+            styles.input,
+            getFontStyle(isNumberEntered ? 700 : 500, isNumberEntered ? '' : label),
+            multiline && styles.multilineInput,
+          ]}
           {...inputProps}
         />
         {trailing}

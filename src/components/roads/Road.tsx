@@ -17,21 +17,24 @@ const SCALE_IN = ZoomIn.duration(180);
 interface RoadProps {
   road: RoadName;
   outcomes: readonly Outcome[];
-  cellSize: number;
+  /** Cells shrink from this size until a whole number of columns fills the width. */
+  maxCellSize: number;
 }
 
 /** One road, which follows its newest column and scrolls back to the first. */
-export function Road({ road, outcomes, cellSize }: RoadProps) {
+export function Road({ road, outcomes, maxCellSize }: RoadProps) {
   const { t } = useTranslation();
   const scrollViewRef = useRef<ScrollView>(null);
   const { width, onLayout } = useMeasuredSize();
 
   const marks = buildMarks(road, outcomes);
   const newestMark = marks.at(-1);
-  const columnCount = Math.max(Math.ceil(width / cellSize), 1, ...marks.map(({ column }) => column + 2));
+  const visibleColumnCount = Math.max(Math.ceil((width - 1) / maxCellSize), 1);
+  const cellSize = width === 0 ? maxCellSize : width / visibleColumnCount;
+  const columnCount = Math.max(visibleColumnCount, ...marks.map(({ column }) => column + 2));
 
   // An older dragon tail can reach past the newest mark, so the target is that mark and not the content's end.
-  const scrollOffset = Math.max(0, Math.ceil((newestMark?.column ?? 0) + 2 - width / cellSize)) * cellSize;
+  const scrollOffset = Math.max((newestMark?.column ?? 0) + 2 - visibleColumnCount, 0) * cellSize;
   const scrollToNewest = useCallback(() => {
     scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: false });
   }, [scrollOffset]);

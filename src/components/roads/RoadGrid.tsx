@@ -1,4 +1,4 @@
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { ROAD_ROW_COUNT, type RoadName } from '../../engine/roads';
 import { useTheme } from '../../styles/useTheme';
@@ -16,14 +16,16 @@ export function RoadGrid({ road, marks, columnCount, cellSize }: RoadGridProps) 
   const { colors } = useTheme();
   const width = columnCount * CELL_UNITS;
   const height = ROAD_ROW_COUNT * CELL_UNITS;
+  const lineWidth = CELL_UNITS / cellSize;
   const gridPath = [
-    ...Array.from({ length: columnCount + 1 }, (_, column) => `M${column * CELL_UNITS} 0V${height}`),
-    ...Array.from({ length: ROAD_ROW_COUNT + 1 }, (_, row) => `M0 ${row * CELL_UNITS}H${width}`),
+    ...Array.from({ length: columnCount }, (_, column) => `M${column * CELL_UNITS} 0V${height}`),
+    ...Array.from({ length: ROAD_ROW_COUNT }, (_, row) => `M0 ${row * CELL_UNITS}H${width}`),
   ].join('');
 
   return (
     <Svg width={columnCount * cellSize} height={ROAD_ROW_COUNT * cellSize} viewBox={`0 0 ${width} ${height}`}>
-      <Path d={gridPath} stroke={colors.border} strokeWidth={CELL_UNITS / cellSize} />
+      <Path d={gridPath} stroke={colors.border} strokeWidth={lineWidth} />
+      <Rect width={width} height={height} fill="none" stroke={colors.border} strokeWidth={2 * lineWidth} />
       {marks.map((mark, index) => (
         <RoadMark key={index} road={road} {...mark} />
       ))}

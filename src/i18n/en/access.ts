@@ -15,7 +15,7 @@ export const access = {
     grace: 'Payment problem',
     expired: 'Your subscription has ended',
   },
-  trialEnds: 'Ends {{date}}, with no charge',
+  trialEnds: 'Ends {{date}}, with\u00A0no\u00A0charge',
   hoursLeft: '{{hours, number}} h left',
   minutesLeft: '{{minutes, number}} min left',
   until: 'Access until {{date}}',

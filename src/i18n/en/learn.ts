@@ -10,7 +10,8 @@ export const learn = {
   previousStep: 'Previous',
   nextStep: 'Next step',
   restart: 'Start again',
-  reasonAndRule: '{{reason}} {{rule}}',
+  bankerDraws: 'Banker draws. {{progress}}',
+  bankerStands: 'Banker stands. {{progress}}',
   showTable: 'Show the drawing rules',
   hideTable: 'Hide the drawing rules',
 } as const;

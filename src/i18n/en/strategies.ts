@@ -59,10 +59,10 @@ export const rules = {
   },
   stakings: {
     flat: { name: 'Flat', description: 'Bet one unit every time.' },
-    martingale: { name: 'Martingale', description: 'Double after a loss. Go back to one unit after a win.' },
+    martingale: { name: 'Martingale', description: 'Double after a loss. Start again after a win.' },
     reverse_martingale: {
       name: 'Reverse',
-      description: 'Double after a win. Go back to one unit after a loss.',
+      description: 'Double after a win. Start again after a loss.',
     },
     sequence: {
       name: 'Sequence',

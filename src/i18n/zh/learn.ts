@@ -10,7 +10,8 @@ export const learn = {
   previousStep: '上一步',
   nextStep: '下一步',
   restart: '从头再看',
-  reasonAndRule: '{{reason}}{{rule}}',
+  bankerDraws: '庄家补牌。{{progress}}',
+  bankerStands: '庄家停牌。{{progress}}',
   showTable: '展开补牌规则表',
   hideTable: '收起补牌规则表',
 };

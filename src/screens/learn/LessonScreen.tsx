@@ -1,4 +1,5 @@
-import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../../styles/theme';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../components/common/AppText';
@@ -42,11 +43,17 @@ export function LessonScreen({ navigation, route }: RootScreenProps<'Lesson'>) {
       <ScreenHeader title={t(`lessons.list.${lessonId}.title`)} onBack={navigation.goBack} />
       <ScreenScroll>
         {sections.map(({ textKey, figure }) => (
-          <Fragment key={textKey}>
+          <View key={textKey} style={styles.section}>
             <SectionHeading title={t(`lessons.sections.${textKey}.title`)} />
-            <AppText boldColor="primaryText">{t(`lessons.sections.${textKey}.text`, values)}</AppText>
+            {t(`lessons.sections.${textKey}.text`, values)
+              .split('\n\n')
+              .map((paragraph) => (
+                <AppText key={paragraph} boldColor="primaryText">
+                  {paragraph}
+                </AppText>
+              ))}
             {figure && <LessonFigure name={figure} decidingCase={decidingCase} />}
-          </Fragment>
+          </View>
         ))}
         <WorkedHand cards={workedHand} introduction={t(`lessons.list.${lessonId}.hand`, values)} />
         {!teachesTable && <CollapsedDrawingTable decidingCase={decidingCase} />}
@@ -62,3 +69,5 @@ export function LessonScreen({ navigation, route }: RootScreenProps<'Lesson'>) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ section: { gap: SPACING.medium, marginBottom: SPACING.medium } });

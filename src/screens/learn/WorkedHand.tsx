@@ -7,7 +7,7 @@ import { Surface } from '../../components/layout/Surface';
 import { describeProgress, describeReason, describeRule } from '../../components/table/describeHand';
 import { HandView } from '../../components/table/HandView';
 import { TablePrompt } from '../../components/table/TablePrompt';
-import { findDecidingCase } from '../../engine/ruleCases';
+import { findDecidingCase, isDrawCase } from '../../engine/ruleCases';
 import { getTableState } from '../../engine/shoe';
 import type { Rank } from '../../engine/types';
 import { StepButtons } from './StepButtons';
@@ -18,11 +18,14 @@ export function WorkedHand({ cards, introduction }: { cards: Rank[]; introductio
   const [stepIndex, setStepIndex] = useState(0);
   const { hand } = getTableState(cards.slice(0, stepIndex + 1));
   const ruleCase = findDecidingCase(hand);
-  const reason = describeReason(t, hand);
-  const detail =
+  const progress = describeProgress(t, hand);
+  const prompt =
     ruleCase?.kind === 'banker_table'
-      ? t('learn.reasonAndRule', { reason, rule: describeRule(t, ruleCase) })
-      : reason;
+      ? {
+          title: t(isDrawCase(ruleCase) ? 'learn.bankerDraws' : 'learn.bankerStands', { progress }),
+          detail: describeRule(t, ruleCase),
+        }
+      : { title: progress, detail: describeReason(t, hand) };
 
   return (
     <>
@@ -33,7 +36,7 @@ export function WorkedHand({ cards, introduction }: { cards: Rank[]; introductio
       <AppText boldColor="primaryText">{introduction}</AppText>
       <Surface shape="card">
         <HandView hand={hand} />
-        <TablePrompt title={describeProgress(t, hand)} detail={detail} detailLineCount={3} />
+        <TablePrompt {...prompt} detailLineCount={2} />
       </Surface>
       <StepButtons stepIndex={stepIndex} lastStepIndex={cards.length - 1} onChange={setStepIndex} />
     </>

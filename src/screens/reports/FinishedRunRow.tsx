@@ -1,3 +1,4 @@
+import { IconTile } from '../../components/common/IconTile';
 import { useTranslation } from 'react-i18next';
 
 import { Sparkline } from '../../components/charts/Sparkline';
@@ -23,7 +24,13 @@ export function FinishedRunRow({ run, onPress }: { run: Run; onPress: () => void
   return (
     <ListCard>
       <ListRow
-        leading={<Sparkline lines={run.results.map(({ sparkline }) => sparkline)} />}
+        leading={
+          isComparison ? (
+            <IconTile name="git-compare" tone="accent" />
+          ) : (
+            <Sparkline values={result.sparkline} />
+          )
+        }
         title={getRunTitle(run)}
         subtitle={details.filter(Boolean).join(' · ')}
         onPress={onPress}

@@ -1,3 +1,4 @@
+import { CommonActions } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/common/EmptyState';
@@ -39,8 +40,13 @@ export function ReportListScreen({ navigation }: ReportsScreenProps<'ReportList'
   }
 
   function openRun(run: Run) {
-    if (run.id === stores.simulation.getState().latestRunId) navigation.navigate(getRunRoute(run));
-    else runGated(() => navigation.navigate(getRunRoute(run)));
+    const { name, params } = getRunRoute(run);
+    navigation.dispatch(CommonActions.navigate(name, params));
+  }
+
+  function handlePressRun(run: Run) {
+    if (run.id === stores.simulation.getState().latestRunId) openRun(run);
+    else runGated(() => openRun(run));
   }
 
   function renderRun({ item: run, index }: { item: Run; index: number }) {
@@ -55,7 +61,7 @@ export function ReportListScreen({ navigation }: ReportsScreenProps<'ReportList'
           />
         ) : (
           <SwipeToDelete itemName={item.name} onDelete={() => requestDeletion(item)}>
-            <FinishedRunRow run={run} onPress={() => openRun(run)} />
+            <FinishedRunRow run={run} onPress={() => handlePressRun(run)} />
           </SwipeToDelete>
         )}
       </FadeUp>

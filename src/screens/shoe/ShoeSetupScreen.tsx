@@ -24,7 +24,7 @@ import { parseSeed } from '../../utils/text';
 import { useAction } from '../hooks/useAction';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 
-const MODE_ICONS = { manual: 'keypad', random: 'shuffle', results: 'apps' } as const;
+const MODE_ICONS = { manual: 'hand-left', random: 'shuffle', results: 'apps' } as const;
 
 const draftSchema = z.object({ mode: z.enum(SHOE_MODES), deckCount: deckCountSchema, seed: z.string() });
 

@@ -60,7 +60,7 @@ export function TemplateCarousel({ onSelect }: { onSelect: (templateId: Template
           <Touchable key={templateId} onPress={() => onSelect(templateId)} style={styles.card}>
             <TemplateArt templateId={templateId} />
             <AppText variant="bodyBold">{t(`templates.${templateId}.name`)}</AppText>
-            <AppText variant="caption" color="secondaryText">
+            <AppText variant="caption" color="secondaryText" style={styles.description}>
               {t(`templates.${templateId}.description`)}
             </AppText>
           </Touchable>
@@ -74,7 +74,6 @@ const useStyles = createThemedStyles((colors) => ({
   carousel: { flexGrow: 0, marginHorizontal: -SPACING.large },
   cards: { gap: SPACING.medium, paddingHorizontal: SPACING.large },
   card: {
-    width: 160,
     padding: SPACING.medium,
     borderWidth: 1,
     borderColor: colors.primary,
@@ -88,5 +87,6 @@ const useStyles = createThemedStyles((colors) => ({
     gap: SPACING.tiny,
     marginBottom: SPACING.small,
   },
+  description: { width: 136 },
   bar: { width: 12, minHeight: 3, borderRadius: 3, backgroundColor: colors.primary },
 }));

@@ -10,9 +10,9 @@ export interface EncryptedData {
 }
 
 export interface CryptoBox {
-  encryptBytes(plaintext: Uint8Array, passphrase: string): Promise<EncryptedData>;
+  encryptBytes: (plaintext: Uint8Array, passphrase: string) => Promise<EncryptedData>;
   /** Returns null when authentication fails: `passphrase` is wrong or `data` was altered. */
-  decryptBytes(data: EncryptedData, passphrase: string): Promise<Uint8Array | null>;
+  decryptBytes: (data: EncryptedData, passphrase: string) => Promise<Uint8Array | null>;
   /** Returns the SHA-256 digest in hexadecimal. */
-  hashBytes(bytes: Uint8Array): Promise<string>;
+  hashBytes: (bytes: Uint8Array) => Promise<string>;
 }

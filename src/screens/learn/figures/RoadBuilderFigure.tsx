@@ -45,7 +45,7 @@ export function RoadBuilderFigure({ sourceRoad, targetRoads }: RoadBuilderFigure
       )}
       {[sourceRoad, targetRoad].map((road) => (
         <Field key={road} label={t(`roads.names.${road}`)}>
-          <Road road={road} outcomes={outcomes} cellSize={CELL_SIZE} />
+          <Road road={road} outcomes={outcomes} maxCellSize={CELL_SIZE} />
         </Field>
       ))}
       <StepButtons stepIndex={handIndex} lastStepIndex={SHOE_OUTCOMES.length - 1} onChange={setHandIndex} />

@@ -1,3 +1,4 @@
+import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -33,6 +34,7 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
   const { access } = useStores();
   const status = useAccessStatus();
   const description = useAccessDescription();
+  const isCompact = useIsCompact();
   const products = useProducts();
   const { state, startCall, cancelWait } = useBillingCall();
 
@@ -56,7 +58,9 @@ export function PaywallScreen({ navigation }: RootScreenProps<'Paywall'>) {
           {BENEFITS.map((benefit) => (
             <View key={benefit} style={styles.benefit}>
               <Icon name="checkmark-circle" color="primaryText" size={22} />
-              <AppText style={styles.benefitText}>{t(`paywall.benefits.${benefit}`)}</AppText>
+              <AppText variant={isCompact ? 'small' : 'body'} style={styles.benefitText}>
+                {t(`paywall.benefits.${benefit}`)}
+              </AppText>
             </View>
           ))}
         </View>

@@ -1,0 +1,98 @@
+import { expect } from '@playwright/test';
+
+import { buildRules } from '../test/builders/engineBuilders';
+import {
+  buildRandomShoe,
+  buildResultShoe,
+  buildRunEntries,
+  buildShoeEntry,
+  buildStrategy,
+  buildStrategyEntry,
+} from '../test/builders/recordBuilders';
+import { test } from './fixtures';
+import type { PreviewApp } from './PreviewApp';
+
+const STRATEGY = buildStrategy('Mine', { rules: buildRules({ bankroll: 10_000_000 }) });
+
+async function openShoe(app: PreviewApp, ...shoe: Parameters<typeof buildShoeEntry>) {
+  await app.launchApp({ entries: [buildShoeEntry(...shoe)] });
+  await app.openTab('shoe');
+  await app.pressRow('Saved shoe');
+}
+
+async function openReport(app: PreviewApp, shoeCount: number) {
+  await app.launchApp({ entries: buildRunEntries([STRATEGY], { shoeCount }) });
+  await app.openTab('reports');
+  await app.pressRow('Mine');
+}
+
+for (const viewport of [
+  { width: 360, height: 640 },
+  { width: 320, height: 568 },
+]) {
+  test(`fits the hands, prompt, a road and the keys in ${viewport.width} × ${viewport.height}`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+
+    await openShoe(app, { ...buildRandomShoe('abc', 30), mode: 'manual' }, { status: 'in_progress' });
+
+    const parts = [
+      page.getByLabel(/^Banker: /),
+      page.getByText(/Enter Player’s/),
+      page.getByLabel(/^Bead road/),
+      page.getByLabel('Undo'),
+    ];
+    for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
+  });
+}
+
+test('follows the newest column of a long road', async ({ app, page }) => {
+  await openShoe(app, buildResultShoe('BP'.repeat(40)));
+
+  await expect(
+    page
+      .getByLabel(/^Big road/)
+      .locator('circle')
+      .last(),
+  ).toBeInViewport();
+});
+
+test('scrolls a long road back to its first column', async ({ app, page }) => {
+  await openShoe(app, buildResultShoe('BP'.repeat(40)));
+  const marks = page.getByLabel(/^Big road/).locator('circle');
+
+  await marks.last().hover({ force: true });
+  await page.mouse.wheel(-5000, 0);
+
+  await expect(marks.first()).toBeInViewport();
+});
+
+test('deletes a strategy with a swipe', async ({ app }) => {
+  await app.launchApp({ entries: [buildStrategyEntry(STRATEGY)] });
+  await app.openTab('strategies');
+
+  await app.swipeRowLeft('Mine');
+  await app.pressRow('Delete Mine');
+  await app.pressButton('common.delete');
+
+  await expect(app.findText('No strategies yet')).toBeVisible();
+});
+
+test('shows the bankroll under the finger', async ({ app, page }) => {
+  await openReport(app, 5);
+
+  await page.getByLabel(/^Bankroll chart/).tap({ position: { x: 10, y: 50 }, force: true });
+
+  await expect(app.findText('Hand 0: 10,000,000')).toBeVisible();
+});
+
+test('renders only part of a 10,000-row shoe table', async ({ app, page }) => {
+  await openReport(app, 10_000);
+
+  await app.selectOption('reports.views.shoes');
+  await page.getByLabel(/^Shoe 20: /).waitFor();
+
+  expect(await page.getByLabel(/^Shoe [\d,]+: /).count()).toBeLessThan(200);
+});
