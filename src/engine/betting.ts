@@ -4,7 +4,7 @@ import { calculatePayouts, convertToMoney, MONEY_SCALE } from './money';
 import type { BetSides } from './sideRules';
 import { createProgression, createStaking, type Progression, type Staking } from './stakingRules';
 import { calculateStopLevels, findStop, type StopLevels } from './stops';
-import type { Money, Outcome, RunSettings, Stop, StrategyRules } from './types';
+import type { Money, Outcome, RunSettings, Side, Stop, StrategyRules } from './types';
 
 /** The constants of one strategy at one table. */
 export interface BettingTerms {
@@ -13,8 +13,8 @@ export interface BettingTerms {
   stopLevels: StopLevels;
   /** In whole units. Infinity is no maximum. */
   tableMaximum: number;
-  payouts: Record<Outcome, Money>;
-  edges: Record<Outcome, number>;
+  /** The profit of a win and the expected loss, for one unit on each outcome. */
+  bets: Record<Outcome, { payout: Money; edge: number }>;
 }
 
 /** One bankroll in play. */
@@ -30,27 +30,25 @@ export interface Account {
   expectedLoss: number;
 }
 
-/** Receives each settled hand. Stakes are in whole units, and 0 for a bet that was not placed. */
-export type HandListener = (
-  handIndex: number,
-  balance: Money,
-  expectedLoss: number,
-  stake: number,
-  tieStake: number,
-) => void;
+/** Is called after each hand is settled on the account. Stakes are in whole units, and 0 for a bet that was not placed. */
+export type HandListener = (outcome: Outcome, side: Side | null, stake: number, tieStake: number) => void;
 
 export function createBettingTerms(
   rules: StrategyRules,
   settings: RunSettings,
   edges: Record<Outcome, number>,
 ): BettingTerms {
+  const payouts = calculatePayouts(settings.commissionPct);
   return {
     rules,
     staking: createStaking(rules),
     stopLevels: calculateStopLevels(rules),
     tableMaximum: settings.tableMaximum ?? Infinity,
-    payouts: calculatePayouts(settings.commissionPct),
-    edges,
+    bets: {
+      player: { payout: payouts.player, edge: edges.player },
+      banker: { payout: payouts.banker, edge: edges.banker },
+      tie: { payout: payouts.tie, edge: edges.tie },
+    },
   };
 }
 
@@ -80,7 +78,7 @@ export function playShoe(
   if (account.stop !== null) return;
 
   // Hermes has no JIT, so the loop reads local variables and uses comparisons in place of Math calls.
-  const { rules, stopLevels, tableMaximum, payouts, edges } = terms;
+  const { rules, stopLevels, tableMaximum, bets } = terms;
   const { advanceProgression } = terms.staking;
   const { baseUnit } = rules;
   const { progression } = account;
@@ -88,47 +86,39 @@ export function playShoe(
   const lowerStopLevel = Math.max(stopLevels.bankrupt, stopLevels.stop_loss);
   const upperStopLevel = Math.min(stopLevels.take_profit, stopLevels.balance_limit);
   const handCount = outcomes.length;
-  let { balance, totalWagered, largestStake, expectedLoss } = account;
 
   for (let handIndex = 0; handIndex < handCount; handIndex++) {
+    const outcome = outcomes[handIndex];
     const side = sides[handIndex];
     let stake = 0;
     let tieStake = 0;
     if (side !== null) {
-      const outcome = outcomes[handIndex];
-      const isBankerBet = side === 'banker';
-      const availableUnits = balance / MONEY_SCALE;
+      const bet = side === 'banker' ? bets.banker : bets.player;
+      const availableUnits = account.balance / MONEY_SCALE;
 
       stake = progression.multiplier * baseUnit;
       if (stake > tableMaximum) stake = tableMaximum;
       if (stake > availableUnits) stake = Math.floor(availableUnits);
-      if (stake > largestStake) largestStake = stake;
-      totalWagered += stake;
-      expectedLoss += stake * (isBankerBet ? edges.banker : edges.player);
-      if (outcome === side) {
-        balance += stake * (isBankerBet ? payouts.banker : payouts.player);
-        advanceProgression(progression, true);
-      } else if (outcome !== 'tie') {
-        balance -= stake * MONEY_SCALE;
-        advanceProgression(progression, false);
+      if (stake > account.largestStake) account.largestStake = stake;
+      account.totalWagered += stake;
+      account.expectedLoss += stake * bet.edge;
+      if (outcome !== 'tie') {
+        const isWin = outcome === side;
+        account.balance += stake * (isWin ? bet.payout : -MONEY_SCALE);
+        advanceProgression(progression, isWin);
       }
 
       if (flatTieStake > 0 && stake + flatTieStake <= availableUnits) {
         tieStake = flatTieStake;
-        totalWagered += tieStake;
-        expectedLoss += tieStake * edges.tie;
-        balance += tieStake * (outcome === 'tie' ? payouts.tie : -MONEY_SCALE);
+        account.totalWagered += tieStake;
+        account.expectedLoss += tieStake * bets.tie.edge;
+        account.balance += tieStake * (outcome === 'tie' ? bets.tie.payout : -MONEY_SCALE);
       }
     }
-    if (onHand !== null) onHand(handIndex, balance, expectedLoss, stake, tieStake);
-    if (balance <= lowerStopLevel || balance >= upperStopLevel) break;
+    if (onHand !== null) onHand(outcome, side, stake, tieStake);
+    if (account.balance <= lowerStopLevel || account.balance >= upperStopLevel) break;
   }
-
-  account.balance = balance;
-  account.totalWagered = totalWagered;
-  account.largestStake = largestStake;
-  account.expectedLoss = expectedLoss;
-  account.stop = findStop(balance, stopLevels);
+  account.stop = findStop(account.balance, stopLevels);
 }
 
 /** Converts an expected loss in units to the signed result. Subtracting from 0 avoids negative zero. */

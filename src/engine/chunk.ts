@@ -96,9 +96,9 @@ function playChunk(request: ChunkRequest, strategyIndex: number, outcomesByShoe:
 
   function playContinuousShoe(outcomes: Outcome[], sides: BetSides): void {
     const openingBalance = account.balance;
-    playShoe(terms, account, outcomes, sides, (handIndex, balance, expectedLoss) => {
-      recordHand(statistics, outcomes[handIndex], sides[handIndex], balance);
-      if (samplesEachHand) addSample(sampler, statistics.handsPlayed, balance, expectedLoss);
+    playShoe(terms, account, outcomes, sides, (outcome, side) => {
+      recordHand(statistics, outcome, side, account.balance);
+      if (samplesEachHand) addSample(sampler, statistics.handsPlayed, account.balance, account.expectedLoss);
     });
     if (!samplesEachHand) addSample(sampler, statistics.handsPlayed, account.balance, account.expectedLoss);
     shoeNets.push(account.balance - openingBalance);

@@ -1,7 +1,7 @@
 import { getCardValue } from './drawingRules';
-import { HAND_ENDINGS, PAIR_TOTALS } from './lookupTables';
+import { FINAL_OUTCOMES, HAND_ENDINGS, PAIR_TOTALS, ROW_LENGTH, TOTAL_COUNT } from './lookupTables';
 import { calculatePayouts, convertToUnits } from './money';
-import { getOutcome, MAX_CARDS_PER_HAND } from './outcomes';
+import { MAX_CARDS_PER_HAND } from './outcomes';
 import { countShoeCards, RANK_COUNT } from './shuffle';
 import type { Outcome } from './types';
 
@@ -22,7 +22,7 @@ function forEachPair(valueCounts: number[], visitPair: (total: number, wayCount:
     for (let second = first; second < VALUE_COUNT; second++) {
       const secondCount = valueCounts[second]--;
       const orderCount = first === second ? 1 : 2;
-      visitPair(PAIR_TOTALS[first][second], firstCount * secondCount * orderCount);
+      visitPair(PAIR_TOTALS[first * ROW_LENGTH + second], firstCount * secondCount * orderCount);
       valueCounts[second]++;
     }
     valueCounts[first]++;
@@ -35,25 +35,24 @@ export function countOutcomeSequences(deckCount: number): Record<Outcome, number
   const valueCounts = countCardsByValue(shoeCardCount);
   const sequenceCounts = { player: 0, banker: 0, tie: 0 };
 
-  function addEndings(playerPairTotal: number, bankerPairTotal: number, pairWayCount: number): void {
+  function addEndings(endingRow: number, pairWayCount: number): void {
     for (let fifth = 0; fifth < VALUE_COUNT; fifth++) {
-      const { cardCount, playerTotal, bankerTotal } = HAND_ENDINGS[playerPairTotal][bankerPairTotal][fifth];
+      const { cardCount, outcomeRow } = HAND_ENDINGS[endingRow * ROW_LENGTH + fifth];
       const wayCount = pairWayCount * valueCounts[fifth]--;
       if (cardCount < MAX_CARDS_PER_HAND) {
-        sequenceCounts[getOutcome(playerTotal, bankerTotal)] += wayCount * (shoeCardCount - 5);
+        sequenceCounts[FINAL_OUTCOMES[outcomeRow * ROW_LENGTH]] += wayCount * (shoeCardCount - 5);
       } else {
         for (let sixth = 0; sixth < VALUE_COUNT; sixth++) {
-          const outcome = getOutcome(playerTotal, PAIR_TOTALS[bankerTotal][sixth]);
-          sequenceCounts[outcome] += wayCount * valueCounts[sixth];
+          sequenceCounts[FINAL_OUTCOMES[outcomeRow * ROW_LENGTH + sixth]] += wayCount * valueCounts[sixth];
         }
       }
       valueCounts[fifth]++;
     }
   }
 
-  forEachPair(valueCounts, (playerPairTotal, playerWayCount) => {
-    forEachPair(valueCounts, (bankerPairTotal, bankerWayCount) => {
-      addEndings(playerPairTotal, bankerPairTotal, playerWayCount * bankerWayCount);
+  forEachPair(valueCounts, (playerTotal, playerWayCount) => {
+    forEachPair(valueCounts, (bankerTotal, bankerWayCount) => {
+      addEndings(playerTotal * TOTAL_COUNT + bankerTotal, playerWayCount * bankerWayCount);
     });
   });
   return sequenceCounts;

@@ -1,5 +1,3 @@
-'worklet';
-
 import type { Outcome } from './types';
 
 export const MIN_CARDS_PER_HAND = 4;

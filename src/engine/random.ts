@@ -25,7 +25,10 @@ export function generateWords(state: RandomState, wordCount: number): Uint32Arra
     c = (((c << 21) | (c >>> 11)) + word) | 0;
     words[index] = word;
   }
-  Object.assign(state, { a, b, c, counter });
+  state.a = a;
+  state.b = b;
+  state.c = c;
+  state.counter = counter;
   return words;
 }
 

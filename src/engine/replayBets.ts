@@ -51,8 +51,9 @@ export function replayBets(
   const sides = selectSides(outcomes);
   const bets: HandBet[] = [];
   let previousBalance = account.balance;
-  playShoe(terms, account, outcomes, sides, (handIndex, balance, _expectedLoss, stake, tieStake) => {
-    bets.push({ side: sides[handIndex], stake, tieStake, net: balance - previousBalance, balance });
+  playShoe(terms, account, outcomes, sides, (_outcome, side, stake, tieStake) => {
+    const { balance } = account;
+    bets.push({ side, stake, tieStake, net: balance - previousBalance, balance });
     previousBalance = balance;
   });
   return bets;

@@ -46,24 +46,37 @@ export function listSamples(sampler: Sampler): Sample[] {
   });
 }
 
+function doubleBucketWidth(sampler: Sampler): void {
+  sampler.bucketWidth *= 2;
+  const mergedBuckets: Bucket[] = [];
+  for (const { minimum, maximum } of sampler.buckets) {
+    const lastHandIndex = getLastHandIndex(minimum.handIndex, sampler.bucketWidth);
+    const previous = mergedBuckets[mergedBuckets.length - 1];
+    if (previous?.lastHandIndex !== lastHandIndex) {
+      mergedBuckets.push({ lastHandIndex, minimum, maximum });
+    } else {
+      if (minimum.balance < previous.minimum.balance) previous.minimum = minimum;
+      if (maximum.balance >= previous.maximum.balance) previous.maximum = maximum;
+    }
+  }
+  sampler.buckets = mergedBuckets;
+}
+
+function openBucket(sampler: Sampler, sample: Sample): void {
+  const lastHandIndex = getLastHandIndex(sample.handIndex, sampler.bucketWidth);
+  sampler.buckets.push({ lastHandIndex, minimum: sample, maximum: sample });
+  while (sample.handIndex > sampler.bucketWidth * MAX_BUCKET_COUNT) doubleBucketWidth(sampler);
+  sampler.currentBucket = sampler.buckets[sampler.buckets.length - 1];
+}
+
 /** Adds a sample to `sampler`, in place. `handIndex` must be at least 1 and increase with each call. */
 export function addSample(sampler: Sampler, handIndex: number, balance: Money, expectedLoss: number): void {
   const bucket = sampler.currentBucket;
-  if (bucket !== null && handIndex <= bucket.lastHandIndex) {
-    if (balance < bucket.minimum.balance) bucket.minimum = { handIndex, balance, expectedLoss };
-    else if (balance >= bucket.maximum.balance) bucket.maximum = { handIndex, balance, expectedLoss };
-    return;
+  if (bucket === null || handIndex > bucket.lastHandIndex) {
+    openBucket(sampler, { handIndex, balance, expectedLoss });
+  } else if (balance < bucket.minimum.balance) {
+    bucket.minimum = { handIndex, balance, expectedLoss };
+  } else if (balance >= bucket.maximum.balance) {
+    bucket.maximum = { handIndex, balance, expectedLoss };
   }
-
-  const sample = { handIndex, balance, expectedLoss };
-  if (handIndex <= sampler.bucketWidth * MAX_BUCKET_COUNT) {
-    const lastHandIndex = getLastHandIndex(handIndex, sampler.bucketWidth);
-    sampler.currentBucket = { lastHandIndex, minimum: sample, maximum: sample };
-    sampler.buckets.push(sampler.currentBucket);
-    return;
-  }
-
-  const samples = listSamples(sampler).concat(sample);
-  Object.assign(sampler, { ...createSampler(), bucketWidth: sampler.bucketWidth * 2 });
-  for (const kept of samples) addSample(sampler, kept.handIndex, kept.balance, kept.expectedLoss);
 }

@@ -8,8 +8,36 @@ const CARDS_PER_DECK = 52;
 export const RANK_COUNT = 13;
 export const RANKS: Rank[] = Array.from({ length: RANK_COUNT }, (_, index) => index + 1);
 
-/** 415 × 416 × 417 is below 2^32, so one word holds three swap indexes of the largest shoe. */
-const INDEXES_PER_WORD = 3;
+/** The cards from `startIndex` to before `endIndex` take their swap indexes from one random word. */
+interface Batch {
+  startIndex: number;
+  endIndex: number;
+  /** The largest multiple of the number of index combinations. A word from here on would bias them. */
+  wordLimit: number;
+}
+
+/** At most one word in 16 is then rejected. */
+const MAX_COMBINATION_COUNT = WORD_RANGE / 16;
+
+function planBatches(cardCount: number): Batch[] {
+  const batches: Batch[] = [];
+  let endIndex = 0;
+  while (endIndex < cardCount) {
+    const startIndex = endIndex;
+    let combinationCount = 1;
+    while (endIndex < cardCount && combinationCount * (endIndex + 1) <= MAX_COMBINATION_COUNT) {
+      endIndex++;
+      combinationCount *= endIndex;
+    }
+    batches.push({ startIndex, endIndex, wordLimit: WORD_RANGE - (WORD_RANGE % combinationCount) });
+  }
+  return batches;
+}
+
+/** The first entry is for one deck. */
+const BATCH_PLANS = Array.from({ length: MAX_DECK_COUNT }, (_, index) =>
+  planBatches((index + 1) * CARDS_PER_DECK),
+);
 
 export function countShoeCards(deckCount: number): number {
   if (!Number.isInteger(deckCount) || deckCount < 1 || deckCount > MAX_DECK_COUNT) {
@@ -19,33 +47,29 @@ export function countShoeCards(deckCount: number): number {
 }
 
 /**
- * Builds a shoe with the inside-out Fisher-Yates shuffle. A typed array is several times faster on Hermes.
+ * Builds a shoe with the inside-out Fisher-Yates shuffle and rejection sampling.
  * Stored shoes and reports replay from their seeds, so the output for a seed must never change.
  */
 export function shuffleCards(deckCount: number, seed: string): Uint8Array {
-  const cardCount = countShoeCards(deckCount);
-  const cards = new Uint8Array(cardCount);
+  const cards = new Uint8Array(countShoeCards(deckCount));
+  const copiesPerRank = cards.length / RANK_COUNT;
+  const batches = BATCH_PLANS[deckCount - 1];
   const state = createRandomState(seed);
-  const words = generateWords(state, Math.ceil(cardCount / INDEXES_PER_WORD));
-  let placedCount = 0;
-  let rank = 0;
-  for (let wordIndex = 0; placedCount < cardCount; wordIndex++) {
-    // Rejection sampling: a word in the last, incomplete multiple of `tripleCount` would bias the indexes.
-    const tripleCount = (placedCount + 1) * (placedCount + 2) * (placedCount + 3);
-    const wordLimit = ((WORD_RANGE / tripleCount) >>> 0) * tripleCount;
-    let word = words[wordIndex];
+  const words = generateWords(state, batches.length);
+  for (let batchIndex = 0; batchIndex < batches.length; batchIndex++) {
+    const { startIndex, endIndex, wordLimit } = batches[batchIndex];
+    let word = words[batchIndex];
     while (word >= wordLimit) word = generateWords(state, 1)[0];
 
     // Each swap index is one digit of `word` in a mixed radix.
-    for (let digit = 0; digit < INDEXES_PER_WORD && placedCount < cardCount; digit++) {
-      const radix = placedCount + 1;
+    for (let index = startIndex; index < endIndex; index++) {
+      const radix = index + 1;
       const quotient = (word / radix) >>> 0;
       const swapIndex = word - quotient * radix;
-      rank = rank === RANK_COUNT ? 1 : rank + 1;
-      cards[placedCount] = cards[swapIndex];
-      cards[swapIndex] = rank;
+      cards[index] = cards[swapIndex];
+      // The rank of the card at `index` of a sorted shoe. The Uint8Array drops the fraction.
+      cards[swapIndex] = index / copiesPerRank + 1;
       word = quotient;
-      placedCount = radix;
     }
   }
   return cards;

@@ -3,7 +3,7 @@
 import { requireRuleField } from './ruleFields';
 import type { HistoryTrigger, Outcome, Side, StrategyRules } from './types';
 
-/** The side of the main bet on each hand of a shoe. Null is no bet. */
+/** The side of the main bet on each hand of a shoe. Null is no bet. It can be longer than the shoe. */
 export type BetSides = (Side | null)[];
 
 /** A trigger's suffix as bits, with the newest winner in bit 0 and Banker as 1. */
@@ -42,7 +42,11 @@ function findTriggeredSide(triggers: EncodedTrigger[], winnerBits: number, winne
 type SideSelector = (outcomes: readonly Outcome[]) => BetSides;
 
 function createFixedSelector(side: Side): SideSelector {
-  return (outcomes) => new Array<Side>(outcomes.length).fill(side);
+  const sides: BetSides = [];
+  return (outcomes) => {
+    while (sides.length < outcomes.length) sides.push(side);
+    return sides;
+  };
 }
 
 function createPatternSelector(pattern: string): SideSelector {

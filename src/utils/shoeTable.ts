@@ -1,7 +1,7 @@
 import { convertToMoney, convertToUnits } from '../engine/money';
 import type { Money } from '../engine/types';
 
-export const SHOE_ORDERS = ['dealt', 'best', 'worst'] as const;
+export const SHOE_ORDERS = ['dealt', 'reversed', 'best', 'worst'] as const;
 export type ShoeOrder = (typeof SHOE_ORDERS)[number];
 
 export interface ShoeRow {
@@ -19,6 +19,7 @@ export function listShoeRows(bankroll: number, shoeNets: readonly Money[], order
     return { shoeIndex, net, balance };
   });
   if (order === 'dealt') return rows;
+  if (order === 'reversed') return rows.reverse();
   const direction = order === 'worst' ? 1 : -1;
   return rows.sort((first, second) => direction * (first.net - second.net));
 }

@@ -68,9 +68,9 @@ it('keeps its own rules when the strategy is edited', async () => {
 });
 
 it.each([
-  ['Best first', Math.max(...shoeNets)],
-  ['Worst first', Math.min(...shoeNets)],
-])('sorts the shoe table %s', async (order, expectedNet) => {
+  ['Best', Math.max(...shoeNets)],
+  ['Worst', Math.min(...shoeNets)],
+])('sorts the shoe table by %s', async (order, expectedNet) => {
   await openReport();
 
   await selectOption('Shoes');

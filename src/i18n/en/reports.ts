@@ -77,7 +77,7 @@ export const reports = {
   settings: 'Run settings',
   runAgain: 'Run again',
   order: 'Order',
-  orders: { dealt: 'In order', best: 'Best first', worst: 'Worst first' },
+  orders: { dealt: 'In order', reversed: 'Last first', best: 'Best', worst: 'Worst' },
   columns: { shoe: 'Shoe', net: 'Net', balance: 'Bankroll' },
   shoeRow: 'Shoe {{shoe}}: net {{net}}, bankroll {{balance}}',
   shoeTitle: 'Shoe {{shoe, number}} · {{name}}',

@@ -76,7 +76,7 @@ export const reports = {
   settings: '模拟设置',
   runAgain: '再次模拟',
   order: '排序',
-  orders: { dealt: '按顺序', best: '最好在前', worst: '最差在前' },
+  orders: { dealt: '正序', reversed: '倒序', best: '最好', worst: '最差' },
   columns: { shoe: '靴', net: '净盈亏', balance: '资金' },
   shoeRow: '第 {{shoe}} 靴：净盈亏 {{net}}，资金 {{balance}}',
   shoeTitle: '第 {{shoe, number}} 靴 · {{name}}',
