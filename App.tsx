@@ -11,6 +11,7 @@ import { LanguageProvider } from './src/context/LanguageProvider';
 import { AppLauncher } from './src/navigation/AppLauncher';
 import { RecoveryScreen } from './src/screens/launch/RecoveryScreen';
 import type { Services } from './src/services/Services';
+import { ThemeProvider } from './src/styles/ThemeProvider';
 
 void preventAutoHideAsync();
 
@@ -21,11 +22,13 @@ export function App({ services }: { services: Services }) {
         <KeyboardProvider>
           <AppProvider services={services}>
             <LanguageProvider>
-              <StatusBar style="light" />
-              <ErrorBoundary FallbackComponent={RecoveryScreen}>
-                <AppLauncher />
-              </ErrorBoundary>
-              <ToastHost />
+              <ThemeProvider>
+                <StatusBar style="light" />
+                <ErrorBoundary FallbackComponent={RecoveryScreen}>
+                  <AppLauncher />
+                </ErrorBoundary>
+                <ToastHost />
+              </ThemeProvider>
             </LanguageProvider>
           </AppProvider>
         </KeyboardProvider>

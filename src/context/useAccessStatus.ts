@@ -1,22 +1,14 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { millisecondsInSecond } from 'date-fns/constants';
+import { useStore } from 'zustand';
 
 import type { AccessStatus } from '../stores/access/entitlement';
 import { useStores } from './AppContext';
-import { subscribeToClock } from './useCurrentTime';
+import { usePolledValue } from './usePolledValue';
 
 /** Returns the access status, and renders again when a record or the passing of time changes it. */
 export function useAccessStatus(): AccessStatus {
   const { access } = useStores();
-  const subscribeToChanges = useCallback(
-    (onChange: () => void) => {
-      const cleanups = [
-        access.trial.subscribe(onChange),
-        access.entitlement.subscribe(onChange),
-        subscribeToClock(onChange),
-      ];
-      return () => cleanups.forEach((cleanup) => cleanup());
-    },
-    [access],
-  );
-  return useSyncExternalStore(subscribeToChanges, access.getStatus);
+  useStore(access.trial, access.getStatus);
+  useStore(access.entitlement, access.getStatus);
+  return usePolledValue(access.getStatus, millisecondsInSecond);
 }

@@ -31,7 +31,7 @@ export interface Account {
 }
 
 /** Is called after each hand is settled on the account. Stakes are in whole units, and 0 for a bet that was not placed. */
-export type HandListener = (outcome: Outcome, side: Side | null, stake: number, tieStake: number) => void;
+type HandListener = (outcome: Outcome, side: Side | null, stake: number, tieStake: number) => void;
 
 export function createBettingTerms(
   rules: StrategyRules,

@@ -1,6 +1,6 @@
 import type { HandCards, Rank, Side } from './types';
 
-export type ActionReason =
+type ActionReason =
   | 'initial_cards'
   | 'natural'
   | 'player_draws'
@@ -9,7 +9,7 @@ export type ActionReason =
   | 'banker_draws_by_table'
   | 'banker_stands_by_table';
 
-export type NextAction =
+type NextAction =
   { kind: 'deal'; side: Side; reason: ActionReason } | { kind: 'finish'; reason: ActionReason };
 
 export function getCardValue(rank: Rank): number {

@@ -3,7 +3,7 @@ import { getOutcome, MAX_CARDS_PER_HAND } from './outcomes';
 import { shuffleShoe } from './shuffle';
 import type { Hand, HandCards, Rank } from './types';
 
-export interface DealtCards {
+interface DealtCards {
   hands: Hand[];
   /** The cards after the last complete hand. Both lists are empty between hands. */
   pendingHand: HandCards;

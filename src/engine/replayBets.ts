@@ -19,7 +19,7 @@ export interface HandBet {
   balance: Money;
 }
 
-export interface ReplayInput {
+interface ReplayInput {
   rules: StrategyRules;
   settings: RunSettings;
   source: ShoeSource;

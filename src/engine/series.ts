@@ -21,7 +21,7 @@ interface Bucket {
  * The bucket width depends only on the hand index, so sampling the output of several samplers again gives
  * the same result as sampling every hand once.
  */
-export interface Sampler {
+interface Sampler {
   bucketWidth: number;
   buckets: Bucket[];
   currentBucket: Bucket | null;

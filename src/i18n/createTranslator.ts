@@ -1,5 +1,6 @@
 import { createInstance, type i18n } from 'i18next';
 
+import { formatNumber } from '../utils/formatNumbers';
 import * as en from './en';
 import type { Language } from './languages';
 import type { Translation } from './Translation';
@@ -23,5 +24,7 @@ export function createTranslator(language: Language): i18n {
     resources: { [language]: { translation: { ...TRANSLATIONS[language] } } },
     interpolation: { escapeValue: false },
   });
+  // i18next's own number format builds and caches a new Intl.NumberFormat for each set of values.
+  translator.services.formatter?.add('number', formatNumber);
   return translator;
 }

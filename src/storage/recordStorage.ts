@@ -7,7 +7,7 @@ export class StorageError extends Error {
   name = 'StorageError';
 }
 
-export interface StoredRecords<Value> {
+interface StoredRecords<Value> {
   valuesById: Map<string, Value>;
   /** Corrupt records and those of a newer version. They stay in storage. */
   unreadableIds: string[];

@@ -23,7 +23,9 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** The largest system text scale inside parts whose size is fixed, such as keys and table cells. */
 export const FIXED_LAYOUT_TEXT_SCALE = 1.3;
 
-const HAN_CHARACTER = /[\u3400-\u9FFF]/;
+export function hasHanCharacter(text: string): boolean {
+  return /[\u3400-\u9FFF]/.test(text);
+}
 
 /**
  * Returns the font for `text`. Manrope has no Chinese glyphs and its fallback would lose the weight,
@@ -33,7 +35,7 @@ export function getFontStyle(
   weight: FontWeight,
   text: string,
 ): { fontFamily: string; fontWeight?: '400' | '700' } {
-  return HAN_CHARACTER.test(text)
+  return hasHanCharacter(text)
     ? { fontFamily: 'System', fontWeight: weight === 500 ? '400' : '700' }
     : { fontFamily: FONT_FAMILIES[weight] };
 }

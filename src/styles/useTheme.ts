@@ -1,9 +1,11 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useContext } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { type Colors, COLORS_BY_SCHEME } from './theme';
+import { SchemeContext } from './ThemeProvider';
 
 export function useTheme(): { scheme: 'light' | 'dark'; colors: Colors } {
-  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  const scheme = useContext(SchemeContext);
   return { scheme, colors: COLORS_BY_SCHEME[scheme] };
 }
 

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
 import { scaleLinear } from 'd3-scale';
 import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Circle, Line, Rect } from 'react-native-svg';
 
 import { convertToUnits } from '../../engine/money';

@@ -6,12 +6,12 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { AppText } from '../common/AppText';
 import { Field } from './Field';
-import { buildOptions, type SelectorProps } from './Option';
+import { buildOptions, type ValueProps } from './Option';
 import { RadioGroup } from './RadioGroup';
 
 const DECK_COUNTS = Array.from({ length: MAX_DECK_COUNT }, (_, index) => index + 1);
 
-export function DeckCountTiles(props: Pick<SelectorProps<number>, 'value' | 'onChange'>) {
+export function DeckCountTiles(props: ValueProps<number>) {
   const { t } = useTranslation();
   const styles = useStyles();
 

@@ -3,13 +3,16 @@ export interface Option<Value> {
   label: string;
 }
 
+export interface ValueProps<Value> {
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
 /** The props of a control that selects one of several options. */
-export interface SelectorProps<Value> {
+export interface SelectorProps<Value> extends ValueProps<Value> {
   /** Names the group for screen readers. */
   label: string;
   options: readonly Option<Value>[];
-  value: Value;
-  onChange: (value: Value) => void;
 }
 
 export function buildOptions<Value>(

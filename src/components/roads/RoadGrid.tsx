@@ -2,7 +2,7 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { ROAD_ROW_COUNT, type RoadName } from '../../engine/roads';
 import { useTheme } from '../../styles/useTheme';
-import { CELL_UNITS, RoadMark } from './RoadMark';
+import { CELL_UNITS, MarkShapes } from './MarkShapes';
 import type { Mark } from './roadMarks';
 
 interface RoadGridProps {
@@ -26,9 +26,7 @@ export function RoadGrid({ road, marks, columnCount, cellSize }: RoadGridProps) 
     <Svg width={columnCount * cellSize} height={ROAD_ROW_COUNT * cellSize} viewBox={`0 0 ${width} ${height}`}>
       <Path d={gridPath} stroke={colors.border} strokeWidth={lineWidth} />
       <Rect width={width} height={height} fill="none" stroke={colors.border} strokeWidth={2 * lineWidth} />
-      {marks.map((mark, index) => (
-        <RoadMark key={index} road={road} {...mark} />
-      ))}
+      <MarkShapes road={road} marks={marks} />
     </Svg>
   );
 }

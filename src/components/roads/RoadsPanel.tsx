@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,14 +6,25 @@ import type { Outcome } from '../../engine/types';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
+import type { ValueProps } from '../forms/Option';
 import { SegmentedControl } from '../forms/SegmentedControl';
 import { Columns } from '../layout/Columns';
 import { useMeasuredSize } from '../layout/useMeasuredSize';
 import { calculateCellSize, choosePages, type RoadPage, type RoadRow } from './panelLayout';
 import { Road } from './Road';
 
+interface PageSelectorProps extends ValueProps<RoadPage['name']> {
+  pages: RoadPage[];
+}
+
+const PageSelector = memo(function PageSelector({ pages, ...valueProps }: PageSelectorProps) {
+  const { t } = useTranslation();
+  const options = pages.map(({ name }) => ({ value: name, label: t(`roads.pages.${name}`) }));
+  return <SegmentedControl label={t('roads.title')} options={options} {...valueProps} />;
+});
+
 /** All five roads, sized to fill the height that the screen leaves. */
-export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
+export const RoadsPanel = memo(function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
   const { t } = useTranslation();
   const { width, height, onLayout } = useMeasuredSize();
   const [pageName, setPageName] = useState<RoadPage['name']>('main');
@@ -41,18 +52,13 @@ export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
 
   return (
     <Card style={styles.card}>
-      <SegmentedControl
-        label={t('roads.title')}
-        options={pages.map(({ name }) => ({ value: name, label: t(`roads.pages.${name}`) }))}
-        value={page.name}
-        onChange={setPageName}
-      />
+      <PageSelector pages={pages} value={page.name} onChange={setPageName} />
       <View onLayout={onLayout} style={[styles.roads, height === 0 && styles.unmeasured]}>
         {page.rows.map(renderRow)}
       </View>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: SPACING.small, padding: SPACING.small },

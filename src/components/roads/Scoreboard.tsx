@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import type { Outcome } from '../../engine/types';
 import { CONTENT_WIDTH, SPACING } from '../../styles/theme';
@@ -9,15 +11,19 @@ import { RoadsPanel } from './RoadsPanel';
 
 /** The tallies and roads, filling the space between the table surface and the footer. */
 export function Scoreboard({ outcomes, note }: { outcomes: readonly Outcome[]; note: string }) {
+  // Most cards finish no hand. Keeping the previous array then lets the tallies and roads skip rendering.
+  const [shownOutcomes, setShownOutcomes] = useState(outcomes);
+  if (!shallow(outcomes, shownOutcomes)) setShownOutcomes(outcomes);
+
   return (
     <View style={styles.scoreboard}>
       <SpacedRow style={styles.tallyRow}>
-        <Tallies outcomes={outcomes} />
+        <Tallies outcomes={shownOutcomes} />
         <AppText variant="small" color="secondaryText" boldColor="secondaryText" isFixed>
           {note}
         </AppText>
       </SpacedRow>
-      <RoadsPanel outcomes={outcomes} />
+      <RoadsPanel outcomes={shownOutcomes} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,7 @@ import { useTheme } from '../../styles/useTheme';
 import { AppText } from '../common/AppText';
 
 /** An outcome as a coloured disc with its letter. */
-export function Bead({ outcome, size = 22 }: { outcome: Outcome; size?: number }) {
+export const Bead = memo(function Bead({ outcome, size = 22 }: { outcome: Outcome; size?: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -22,7 +23,7 @@ export function Bead({ outcome, size = 22 }: { outcome: Outcome; size?: number }
       </AppText>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   bead: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
-import Animated, { FadeInRight } from 'react-native-reanimated';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
 
 import type { Rank } from '../../engine/types';
@@ -8,13 +9,29 @@ import { createThemedStyles } from '../../styles/useTheme';
 import { CARD_HEIGHT, CARD_WIDTH, CardFace } from '../art/CardFace';
 import type { Suit } from '../art/suits';
 import { AppText } from '../common/AppText';
+import { useEntranceProgress } from '../common/useEntranceProgress';
 
 export interface DisplayedCard {
   rank: Rank;
   suit: Suit;
 }
 
-const SLIDE_IN = FadeInRight.duration(160);
+const SLIDE_DISTANCE = 20;
+
+const DealtCard = memo(function DealtCard({ rank, suit }: DisplayedCard) {
+  const progress = useEntranceProgress(`${rank} ${suit}`);
+  const animatedStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{ translateX: (1 - progress.get()) * SLIDE_DISTANCE }],
+  }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
+      <Svg width="100%" height="100%" viewBox={`0 0 ${CARD_WIDTH} ${CARD_HEIGHT}`}>
+        <CardFace rank={rank} suit={suit} />
+      </Svg>
+    </Animated.View>
+  );
+});
 
 /** One of a side's three card positions: empty, waiting for the next card, or filled. */
 export function CardSlot({ card, isNext }: { card?: DisplayedCard; isNext: boolean }) {
@@ -22,11 +39,7 @@ export function CardSlot({ card, isNext }: { card?: DisplayedCard; isNext: boole
   return (
     <View style={styles.slot}>
       {card ? (
-        <Animated.View key={`${card.rank}${card.suit}`} entering={SLIDE_IN} style={styles.card}>
-          <Svg width="100%" height="100%" viewBox={`0 0 ${CARD_WIDTH} ${CARD_HEIGHT}`}>
-            <CardFace {...card} />
-          </Svg>
-        </Animated.View>
+        <DealtCard {...card} />
       ) : (
         <View style={[styles.outline, isNext && styles.nextOutline]}>
           {isNext && (
@@ -42,7 +55,6 @@ export function CardSlot({ card, isNext }: { card?: DisplayedCard; isNext: boole
 
 const useStyles = createThemedStyles((colors) => ({
   slot: { flex: 1, aspectRatio: CARD_WIDTH / CARD_HEIGHT },
-  card: { flex: 1 },
   outline: {
     flex: 1,
     alignItems: 'center',

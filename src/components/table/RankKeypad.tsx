@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RANKS } from '../../engine/shuffle';
@@ -11,8 +11,25 @@ import { Key, KeyRow } from './Key';
 
 const KEYS_PER_ROW = 7;
 
+interface RankKeyProps {
+  rank: Rank;
+  disabled: boolean;
+  onPress: (rank: Rank) => void;
+}
+
+const RankKey = memo(function RankKey({ rank, disabled, onPress }: RankKeyProps) {
+  return (
+    <Key label={formatRank(rank)} disabled={disabled} onPress={() => onPress(rank)}>
+      <AppText variant="heading" isFixed>
+        {formatRank(rank)}
+      </AppText>
+    </Key>
+  );
+});
+
 interface RankKeypadProps {
   availableRanks: readonly Rank[];
+  /** A stable function lets the keys skip rendering after each card. */
   onPressRank: (rank: Rank) => void;
   lastKey: ReactNode;
 }
@@ -20,16 +37,7 @@ interface RankKeypadProps {
 export function RankKeypad({ availableRanks, onPressRank, lastKey }: RankKeypadProps) {
   const isCompact = useIsCompact();
   const keys = RANKS.map((rank) => (
-    <Key
-      key={rank}
-      label={formatRank(rank)}
-      disabled={!availableRanks.includes(rank)}
-      onPress={() => onPressRank(rank)}
-    >
-      <AppText variant="heading" isFixed>
-        {formatRank(rank)}
-      </AppText>
-    </Key>
+    <RankKey key={rank} rank={rank} disabled={!availableRanks.includes(rank)} onPress={onPressRank} />
   ));
   return (
     <View style={[styles.keypad, isCompact && styles.compactKeypad]}>
@@ -43,7 +51,7 @@ export function RankKeypad({ availableRanks, onPressRank, lastKey }: RankKeypadP
 }
 
 const styles = StyleSheet.create({
-  keypad: { gap: SPACING.medium },
+  keypad: { gap: SPACING.small },
   // The keypad extends into the footer's padding, so that seven keys are 44 points wide on a 320-point screen.
-  compactKeypad: { gap: SPACING.small, marginHorizontal: -7, marginVertical: -SPACING.tiny },
+  compactKeypad: { marginHorizontal: -7, marginVertical: -SPACING.tiny },
 });

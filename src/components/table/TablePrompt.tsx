@@ -7,7 +7,7 @@ import { AppText } from '../common/AppText';
 import { SpacedRow } from '../layout/SpacedRow';
 import { useIsCompact } from '../layout/useIsCompact';
 
-export interface TablePromptProps {
+interface TablePromptProps {
   title: string;
   /** Shown at the end of the title's line. */
   note?: string;

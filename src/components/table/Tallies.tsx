@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,7 +8,13 @@ import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Bead } from './Bead';
 
-export function Tallies({ outcomes, isSmall = false }: { outcomes: readonly Outcome[]; isSmall?: boolean }) {
+export const Tallies = memo(function Tallies({
+  outcomes,
+  isSmall = false,
+}: {
+  outcomes: readonly Outcome[];
+  isSmall?: boolean;
+}) {
   const { t } = useTranslation();
   const counts = countOutcomes(outcomes);
   return (
@@ -27,7 +34,7 @@ export function Tallies({ outcomes, isSmall = false }: { outcomes: readonly Outc
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.medium },

@@ -1,6 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { SPACING } from '../../styles/theme';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
@@ -14,6 +13,7 @@ import { LESSONS } from '../../data/lessons';
 import { findDecidingCase } from '../../engine/ruleCases';
 import { getTableState } from '../../engine/shoe';
 import type { RootScreenProps } from '../../navigation/types';
+import { SPACING } from '../../styles/theme';
 import { useAction } from '../hooks/useAction';
 import { CollapsedDrawingTable } from './figures/DrawingTable';
 import { LessonFigure } from './figures/LessonFigure';

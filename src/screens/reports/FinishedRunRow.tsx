@@ -1,8 +1,8 @@
-import { IconTile } from '../../components/common/IconTile';
 import { useTranslation } from 'react-i18next';
 
 import { Sparkline } from '../../components/charts/Sparkline';
 import { AppText } from '../../components/common/AppText';
+import { IconTile } from '../../components/common/IconTile';
 import { ListCard } from '../../components/common/ListCard';
 import { ListRow } from '../../components/common/ListRow';
 import { useDateFormatter } from '../../context/useDateFormatter';

@@ -1,22 +1,33 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { ProgressBar } from '../../components/common/ProgressBar';
 import { SpacedRow } from '../../components/layout/SpacedRow';
 import { useStores } from '../../context/AppContext';
+import { usePolledValue } from '../../context/usePolledValue';
 import { MIN_TOUCH_SIZE } from '../../styles/theme';
+
+/** Chunks can finish every few milliseconds, and rendering each one would slow the run. */
+const PROGRESS_INTERVAL_MS = 100;
 
 /** The progress of the active run, with Cancel. */
 export function RunProgress() {
   const { t } = useTranslation();
   const { simulation } = useStores();
-  const activeRun = useStore(simulation, (state) => state.activeRun);
+  const [phase, setPhase] = useState<'running' | 'cancelling'>('running');
+  const activeRun = usePolledValue(() => simulation.getState().activeRun, PROGRESS_INTERVAL_MS);
 
-  if (activeRun === null) return null;
-  const { phase, dealtShoeCount, shoeCount } = activeRun;
+  function handleCancel() {
+    setPhase('cancelling');
+    // The new label is drawn first, because building and opening the partial report takes several frames.
+    requestAnimationFrame(() => void simulation.cancelRun());
+  }
+
+  if (!activeRun) return null;
+  const { dealtShoeCount, shoeCount } = activeRun;
   const label = t(`simulation.phases.${phase}`);
 
   // Cancel sits above the bar, so the second tap of a double tap on Run does not land on it.
@@ -26,7 +37,7 @@ export function RunProgress() {
         variant="outline"
         label={t('common.cancel')}
         disabled={phase === 'cancelling'}
-        onPress={() => void simulation.cancelRun()}
+        onPress={handleCancel}
       />
       <View style={styles.progress}>
         <SpacedRow>

@@ -12,7 +12,6 @@ import type { Shoe } from '../../storage/records/shoeRecord';
 import { useRootNavigation } from '../hooks/useRootNavigation';
 import { ShoeMenu } from './ShoeMenu';
 
-/** Memoized, because the list stays mounted under the table and each card changes one shoe. */
 export const ShoeRow = memo(function ShoeRow({ shoe }: { shoe: Shoe }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();

@@ -38,7 +38,7 @@ const plaintextSchema = z
   }))
   .pipe(strategyContentSchema);
 
-export type UnlockResult =
+type UnlockResult =
   { kind: 'unlocked'; content: StrategyContent } | { kind: 'incorrect_passphrase' | 'invalid_file' };
 
 export async function createLockedFile(

@@ -57,7 +57,7 @@ const reportSchema = figuresSchema.extend({
   risk: riskSchema.nullable(),
 });
 
-export interface RunReports {
+interface RunReports {
   /** Fewer than requested for a cancelled run. */
   dealtShoeCount: number;
   /** One for each strategy of the run's input. */

@@ -11,7 +11,6 @@ import type { RunStore } from './runStore';
 
 interface ActiveRun {
   runId: string;
-  phase: 'running' | 'cancelling';
   shoeCount: number;
   dealtShoeCount: number;
 }
@@ -28,8 +27,8 @@ export function createSimulationStore(services: Services, runs: RunStore) {
   let abortController = new AbortController();
   let latestTask: Promise<unknown> = Promise.resolve();
 
-  function updateActiveRun(change: Partial<ActiveRun>): void {
-    store.setState(({ activeRun }) => ({ activeRun: activeRun && { ...activeRun, ...change } }));
+  function setProgress(dealtShoeCount: number): void {
+    store.setState(({ activeRun }) => ({ activeRun: activeRun && { ...activeRun, dealtShoeCount } }));
   }
 
   /** Marks `runId` as the active run until `task` settles. */
@@ -38,7 +37,7 @@ export function createSimulationStore(services: Services, runs: RunStore) {
     if (activeRun) throw new Error(`Cannot start run ${runId} while run ${activeRun.runId} is active`);
     abortController = new AbortController();
     store.setState({
-      activeRun: { runId, phase: 'running', shoeCount, dealtShoeCount: 0 },
+      activeRun: { runId, shoeCount, dealtShoeCount: 0 },
       latestRunId: runId,
     });
     const result = task().finally(() => store.setState({ activeRun: null }));
@@ -51,7 +50,7 @@ export function createSimulationStore(services: Services, runs: RunStore) {
     try {
       finishedRun = await executeRun(services, run, input, {
         signal: abortController.signal,
-        onProgress: (dealtShoeCount) => updateActiveRun({ dealtShoeCount }),
+        onProgress: setProgress,
       });
       await runs.saveRecord(finishedRun);
     } catch (error) {
@@ -97,7 +96,6 @@ export function createSimulationStore(services: Services, runs: RunStore) {
   /** Ends the active run after its current chunk, and resolves when it has stopped writing. */
   async function cancelRun(): Promise<void> {
     abortController.abort();
-    updateActiveRun({ phase: 'cancelling' });
     await Promise.allSettled([latestTask]);
   }
 

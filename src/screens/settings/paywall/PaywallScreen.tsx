@@ -1,4 +1,3 @@
-import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { WaitIndicator } from '../../../components/common/WaitIndicator';
 import { Columns } from '../../../components/layout/Columns';
 import { Screen, ScreenFooter } from '../../../components/layout/Screen';
 import { ScreenScroll } from '../../../components/layout/ScreenContent';
+import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { useServices, useStores } from '../../../context/AppContext';
 import { useAccessStatus } from '../../../context/useAccessStatus';
 import type { RootScreenProps } from '../../../navigation/types';

@@ -4,14 +4,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
 import { IconButton } from '../../../components/common/IconButton';
-import { buildOptions } from '../../../components/forms/Option';
-import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { StepSlider } from '../../../components/forms/StepSlider';
 import { Columns } from '../../../components/layout/Columns';
 import { ScreenFooter } from '../../../components/layout/Screen';
 import { useIsCompact } from '../../../components/layout/useIsCompact';
 import { RADII, SPACING } from '../../../styles/theme';
-import { type Playback, PLAYBACK_SPEEDS } from './usePlayback';
+import { SpeedSelector } from './PlaybackSelectors';
+import type { Playback } from './usePlayback';
 
 interface PlaybackControlsProps {
   playback: Playback;
@@ -78,12 +77,7 @@ export function PlaybackControls({ playback, handNumber, handCount, children }: 
       {!isCompact && buttons}
       <Columns>
         {children}
-        <SegmentedControl
-          label={t('replay.speed')}
-          options={buildOptions(PLAYBACK_SPEEDS, (speed) => `${speed}×`)}
-          value={playback.stepsPerSecond}
-          onChange={playback.setStepsPerSecond}
-        />
+        <SpeedSelector value={playback.stepsPerSecond} onChange={playback.setStepsPerSecond} />
       </Columns>
     </ScreenFooter>
   );

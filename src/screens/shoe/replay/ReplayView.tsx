@@ -1,8 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildOptions } from '../../../components/forms/Option';
-import { SegmentedControl } from '../../../components/forms/SegmentedControl';
 import { Surface } from '../../../components/layout/Surface';
 import { Scoreboard } from '../../../components/roads/Scoreboard';
 import { BeadStrip } from '../../../components/table/BeadStrip';
@@ -20,9 +18,8 @@ import {
 } from '../../../engine/shoe';
 import { describeBet } from './describeBet';
 import { PlaybackControls } from './PlaybackControls';
+import { type StepSize, StepSizeSelector } from './PlaybackSelectors';
 import { usePlayback } from './usePlayback';
-
-const STEP_SIZES = ['hand', 'card'] as const;
 
 interface ReplayProps<Shoe> {
   shoe: Shoe;
@@ -37,7 +34,7 @@ function listPositionsUpTo(lastPosition: number): number[] {
 /** A position is the number of cards dealt. */
 function CardReplay({ shoe, bets }: ReplayProps<CardShoe>) {
   const { t } = useTranslation();
-  const [stepSize, setStepSize] = useState<(typeof STEP_SIZES)[number]>('hand');
+  const [stepSize, setStepSize] = useState<StepSize>('hand');
   const boundaries = useMemo(() => listHandBoundaries(shoe.cards), [shoe.cards]);
   const cardPositions = useMemo(() => listPositionsUpTo(shoe.cards.length), [shoe.cards]);
   const playback = usePlayback(stepSize === 'hand' ? boundaries : cardPositions);
@@ -59,12 +56,7 @@ function CardReplay({ shoe, bets }: ReplayProps<CardShoe>) {
         note={t('shoe.cardsLeft', { count: countRemainingCards({ ...shoe, cards }) })}
       />
       <PlaybackControls playback={playback} handNumber={handNumber} handCount={boundaries.length - 1}>
-        <SegmentedControl
-          label={t('replay.stepSize')}
-          options={buildOptions(STEP_SIZES, (size) => t(`replay.stepSizes.${size}`))}
-          value={stepSize}
-          onChange={setStepSize}
-        />
+        <StepSizeSelector value={stepSize} onChange={setStepSize} />
       </PlaybackControls>
     </>
   );

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
@@ -21,9 +21,13 @@ export function ShoeTableScreen({ navigation, route }: RootScreenProps<'ShoeTabl
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
 
   // Not a `useAction`, which would drop a tap made while the previous card is being written.
-  function handleEdit(edit: ShoeEdit) {
-    if (navigation.isFocused()) shoes.editShoe(shoeId, edit).catch((error: unknown) => showFailure(t, error));
-  }
+  const handleEdit = useCallback(
+    (edit: ShoeEdit) => {
+      if (!navigation.isFocused()) return;
+      shoes.editShoe(shoeId, edit).catch((error: unknown) => showFailure(t, error));
+    },
+    [navigation, shoes, shoeId, t],
+  );
 
   const handleEnd = useAction(async () => {
     const result = await shoes.endShoe(shoeId);
