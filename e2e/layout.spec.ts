@@ -54,19 +54,19 @@ test('follows the newest column of a long road', async ({ app, page }) => {
   await expect(
     page
       .getByLabel(/^Big road/)
-      .locator('circle')
+      .locator('svg')
       .last(),
   ).toBeInViewport();
 });
 
 test('scrolls a long road back to its first column', async ({ app, page }) => {
-  await openShoe(app, buildResultShoe('BP'.repeat(40)));
-  const marks = page.getByLabel(/^Big road/).locator('circle');
+  await openShoe(app, buildResultShoe(`T${'BP'.repeat(50)}`));
+  const road = page.getByLabel(/^Bead road/);
 
-  await marks.last().hover({ force: true });
+  await road.hover();
   await page.mouse.wheel(-5000, 0);
 
-  await expect(marks.first()).toBeInViewport();
+  await expect(road.getByText('T')).toBeInViewport();
 });
 
 test('deletes a strategy with a swipe', async ({ app }) => {

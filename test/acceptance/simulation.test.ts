@@ -76,6 +76,8 @@ it('starts one run on a double tap', async () => {
 it('shows progress by chunk', async () => {
   await startPausedRun();
 
+  await advanceTime(100);
+
   expect(screen.getByText('200 of 500')).toBeOnTheScreen();
 });
 
@@ -83,6 +85,7 @@ it('stores a partial report on Cancel', async () => {
   const { simulation } = await startPausedRun();
 
   await pressButtons('Cancel');
+  await advanceTime(20);
   simulation.resumeChunk();
   await advanceTime();
   await restartApp();
