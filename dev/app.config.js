@@ -6,5 +6,5 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
-  web: { favicon: '../assets/favicon.png' },
+  web: { favicon: require.resolve('../assets/favicon.png') },
 };

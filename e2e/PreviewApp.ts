@@ -92,8 +92,15 @@ export class PreviewApp {
     await row.hover();
     const box = await row.boundingBox();
     if (!box) throw new Error(`Row ${text} is not visible`);
-    await this.page.mouse.down();
-    await this.page.mouse.move(box.x, box.y + box.height / 2, { steps: 10 });
-    await this.page.mouse.up();
+    // Playwright has no touch drag, and a mouse drag would end in a click on the row.
+    const session = await this.page.context().newCDPSession(this.page);
+    for (let distance = 0; distance <= 160; distance += 20) {
+      const touchPoints = [{ x: box.x + box.width * 0.8 - distance, y: box.y + box.height / 2 }];
+      await session.send('Input.dispatchTouchEvent', {
+        type: distance === 0 ? 'touchStart' : 'touchMove',
+        touchPoints,
+      });
+    }
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
   }
 }

@@ -1,6 +1,5 @@
 import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import ReanimatedSwipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { RADII, SPACING } from '../../styles/theme';
@@ -43,20 +42,17 @@ export function SwipeToDelete({ itemName, onDelete, children }: SwipeToDeletePro
     <ReanimatedSwipeable
       overshootRight={false}
       containerStyle={styles.container}
-      onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableWillOpen={() => setIsOpen(true)}
       onSwipeableWillClose={() => setIsOpen(false)}
       renderRightActions={(_progress, _translation, swipeable) => renderAction(swipeable)}
     >
-      {/* The end of a swipe must not count as a press on the row. */}
-      <View style={isOpen && styles.inactiveRow}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
   container: { overflow: 'visible' },
-  inactiveRow: { pointerEvents: 'box-only' },
   action: {
     width: 80,
     marginLeft: SPACING.small,
