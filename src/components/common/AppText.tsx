@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { PixelRatio, Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../styles/theme';
 import {
@@ -31,8 +31,16 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const { colors } = useTheme();
-  const { weight, ...metrics } = TEXT_VARIANTS[variant];
+  const { weight, fontSize, lineHeight } = TEXT_VARIANTS[variant];
   const text = String(children);
+
+  // Fixed text is scaled here, because on Android maxFontSizeMultiplier does not limit the line height.
+  const scale = isFixed ? Math.min(PixelRatio.getFontScale(), FIXED_LAYOUT_TEXT_SCALE) : 1;
+  // Fitting shrinks the font but not a set line height, and would then shrink it without end.
+  const metrics = {
+    fontSize: fontSize * scale,
+    lineHeight: textProps.adjustsFontSizeToFit ? undefined : lineHeight * scale,
+  };
 
   function renderSpans(spanColor: ColorName) {
     const boldStyle = [getFontStyle(800, text), { color: colors[spanColor] }];
@@ -45,7 +53,7 @@ export function AppText({
 
   return (
     <Text
-      maxFontSizeMultiplier={isFixed ? FIXED_LAYOUT_TEXT_SCALE : undefined}
+      allowFontScaling={!isFixed}
       style={[
         metrics,
         getFontStyle(weight, text),

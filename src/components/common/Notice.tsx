@@ -4,6 +4,7 @@ import { RADII, SPACING, type Tone, TONES } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps extends Pick<ViewProps, 'role'> {
   /** May hold `<b>` spans, so it must not contain a user's own text. */
@@ -14,10 +15,11 @@ interface NoticeProps extends Pick<ViewProps, 'role'> {
 
 export function Notice({ text, tone = 'primary', icon, role }: NoticeProps) {
   const { colors } = useTheme();
+  useAnnouncement(role && text);
   return (
     <View role={role} style={[styles.notice, { backgroundColor: colors[TONES[tone].tint] }]}>
       {icon && <Icon name={icon} color={TONES[tone].text} />}
-      <AppText variant="small" boldColor="text" aria-live={role && 'polite'} style={styles.text}>
+      <AppText variant="small" boldColor="text" style={styles.text}>
         {text}
       </AppText>
     </View>

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
+import { useAnnouncement } from '../common/useAnnouncement';
 
 interface FieldProps {
   label?: string;
@@ -15,6 +16,7 @@ interface FieldProps {
 
 /** A control with its label above, and its hint or error below. */
 export function Field({ label, hint, error, children }: FieldProps) {
+  useAnnouncement(error);
   return (
     <View style={styles.field}>
       {label !== undefined && (
@@ -26,13 +28,7 @@ export function Field({ label, hint, error, children }: FieldProps) {
       {error !== undefined && (
         <View style={styles.error}>
           <Icon name="alert-circle" color="dangerText" size={16} />
-          <AppText
-            variant="label"
-            color="dangerText"
-            role="alert"
-            aria-live="polite"
-            style={styles.errorText}
-          >
+          <AppText variant="label" color="dangerText" role="alert" style={styles.errorText}>
             {error}
           </AppText>
         </View>

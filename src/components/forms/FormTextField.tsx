@@ -1,4 +1,5 @@
 import { type FieldPathByValue, type FieldValues, useController, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -21,6 +22,7 @@ export function FormTextField<Draft extends FieldValues, Output>({
   dependentNames,
   ...textFieldProps
 }: FormTextFieldProps<Draft, Output>) {
+  const { t } = useTranslation();
   const { field, fieldState } = useController({
     control: form.control,
     name,
@@ -35,6 +37,8 @@ export function FormTextField<Draft extends FieldValues, Output>({
       value={value}
       error={error?.message}
       returnKeyType={nextName ? 'next' : 'done'}
+      // iOS adds this button above a number pad, and would otherwise label it in English.
+      inputAccessoryViewButtonLabel={t(nextName ? 'common.next' : 'common.done')}
       submitBehavior={nextName ? 'submit' : undefined}
       onSubmitEditing={nextName && (() => form.setFocus(nextName))}
       onChangeText={onChange}

@@ -10,8 +10,9 @@ export function SegmentedControl<Value>(props: SelectorProps<Value>) {
   const styles = useStyles();
 
   function renderSegment(label: string, isSelected: boolean) {
+    // Android loses the corner radius of a collapsed view that later gains a background.
     return (
-      <View style={[styles.segment, isSelected && styles.selectedSegment]}>
+      <View collapsable={false} style={[styles.segment, isSelected && styles.selectedSegment]}>
         <AppText
           variant="smallBold"
           color={isSelected ? 'text' : 'segmentText'}

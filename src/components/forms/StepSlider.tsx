@@ -16,7 +16,9 @@ export function StepSlider({ label, value, maximum, onChange }: StepSliderProps)
   const { colors } = useTheme();
   return (
     <Slider
-      aria-label={label}
+      // iOS applies a new value before a new maximum, so a changed range needs a new slider.
+      key={maximum}
+      accessibilityLabel={label}
       aria-valuemin={0}
       aria-valuemax={maximum}
       aria-valuenow={value}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../common/AppText';
 import { IconButton } from '../common/IconButton';
@@ -24,6 +24,12 @@ export function Stepper({
   onChange,
 }: StepperProps) {
   const { t } = useTranslation();
+
+  function changeValue(nextValue: number) {
+    onChange(nextValue);
+    AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+  }
+
   return (
     <View style={styles.row}>
       <AppText variant="small" style={styles.label}>
@@ -35,9 +41,9 @@ export function Stepper({
         color="primaryText"
         fill="primaryTint"
         disabled={value <= minimum}
-        onPress={() => onChange(value - step)}
+        onPress={() => changeValue(value - step)}
       />
-      <AppText variant="bodyBold" align="center" aria-live="polite" style={styles.value}>
+      <AppText variant="bodyBold" align="center" style={styles.value}>
         {formatValue(value)}
       </AppText>
       <IconButton
@@ -46,7 +52,7 @@ export function Stepper({
         color="primaryText"
         fill="primaryTint"
         disabled={value >= maximum}
-        onPress={() => onChange(value + step)}
+        onPress={() => changeValue(value + step)}
       />
     </View>
   );

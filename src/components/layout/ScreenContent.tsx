@@ -4,16 +4,18 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, SPACING } from '../../styles/theme';
+import { useFooterHeight } from './Screen';
 
-/** The space kept between the keyboard and the focused field: the footer and an error line. */
-const KEYBOARD_CLEARANCE = 130;
+/** The space kept below the focused field, for its hint or error. */
+const FIELD_CLEARANCE = 56;
 
 /** A screen's scrolling content. It keeps the focused field above the keyboard. */
 export function ScreenScroll({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const footerHeight = useFooterHeight();
   return (
     <KeyboardAwareScrollView
-      bottomOffset={KEYBOARD_CLEARANCE}
+      bottomOffset={footerHeight + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       tabIndex={0}
       contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.large) }]}

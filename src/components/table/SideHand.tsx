@@ -70,7 +70,7 @@ export function SideHand({ side, cards, isNext, outcome }: SideHandProps) {
 const useStyles = createThemedStyles((colors) => ({
   hand: { flex: 1, maxWidth: 220, gap: SPACING.small },
   compactHand: { maxWidth: 138, gap: SPACING.tiny },
-  titleRow: { height: 28, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleRow: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 6 },
   total: {
     width: 28,
     height: 28,

@@ -4,6 +4,7 @@ import { RADII, SPACING } from '../../styles/theme';
 import { TEXT_VARIANTS } from '../../styles/typography';
 import { createThemedStyles } from '../../styles/useTheme';
 import { AppText } from '../common/AppText';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { SpacedRow } from '../layout/SpacedRow';
 import { useIsCompact } from '../layout/useIsCompact';
 
@@ -23,8 +24,10 @@ export function TablePrompt({ title, note, detail, detailLineCount = 1 }: TableP
     ? (['label', 'caption'] as const)
     : (['smallBold', 'small'] as const);
   const detailStyle = { minHeight: detailLineCount * TEXT_VARIANTS[detailVariant].lineHeight };
+  useAnnouncement([title, detail, note].filter(Boolean).join('. '));
+
   return (
-    <View aria-live="polite" style={styles.prompt}>
+    <View style={styles.prompt}>
       <SpacedRow>
         <AppText variant={titleVariant} color="onSurface" isFixed style={styles.title}>
           {title}

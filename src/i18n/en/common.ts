@@ -13,6 +13,7 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',
+  next: 'Next',
   save: 'Save',
   new: 'New',
   delete: 'Delete',

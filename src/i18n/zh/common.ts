@@ -7,6 +7,7 @@ export const common = {
   close: '关闭',
   cancel: '取消',
   done: '完成',
+  next: '下一项',
   save: '保存',
   new: '新建',
   delete: '删除',

@@ -47,12 +47,15 @@ function writeNewFile(directory: Directory, { baseName, extension, mimeType, byt
 export const deviceFileService: FileService = {
   async pickFile(maxByteCount) {
     try {
-      const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
+      // Android reads the picked file in place, because Expo Go has no permission for the picker's copy.
+      const result = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: Platform.OS === 'ios' });
       if (result.canceled) return { kind: 'cancelled' };
       const [{ name, uri }] = result.assets;
       const file = new File(uri);
       if (file.size > maxByteCount) return { kind: 'too_large' };
-      return { kind: 'picked', name, bytes: await file.bytes() };
+      // An Android document provider can report a size of 0 for a file that it has not downloaded.
+      const bytes = await file.bytes();
+      return bytes.length > maxByteCount ? { kind: 'too_large' } : { kind: 'picked', name, bytes };
     } catch (error) {
       return { kind: classifyFailure(error) };
     } finally {

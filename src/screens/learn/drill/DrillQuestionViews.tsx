@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../../components/common/AppText';
 import { ProgressBar } from '../../../components/common/ProgressBar';
 import { RowCard } from '../../../components/common/RowCard';
+import { useAnnouncement } from '../../../components/common/useAnnouncement';
 import { Surface } from '../../../components/layout/Surface';
 import { describeRule } from '../../../components/table/describeHand';
 import { HandView } from '../../../components/table/HandView';
@@ -57,16 +58,9 @@ export function QuestionSurface({
 export function AnswerExplanation({ question, isCorrect }: { question: DrillQuestion; isCorrect: boolean }) {
   const { t } = useTranslation();
   const { title, detail } = useSolution(question);
-  return (
-    <View aria-live="polite">
-      <RowCard
-        icon="bulb"
-        tone={isCorrect ? 'success' : 'accent'}
-        title={t(isCorrect ? 'drill.correct' : 'drill.incorrect', { solution: title })}
-        subtitle={detail}
-      />
-    </View>
-  );
+  const verdict = t(isCorrect ? 'drill.correct' : 'drill.incorrect', { solution: title });
+  useAnnouncement(`${verdict}. ${detail}`);
+  return <RowCard icon="bulb" tone={isCorrect ? 'success' : 'accent'} title={verdict} subtitle={detail} />;
 }
 
 export function SolvedQuestion({ question }: { question: DrillQuestion }) {
