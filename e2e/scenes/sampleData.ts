@@ -82,7 +82,7 @@ export function buildShoes(t: TFunction) {
 }
 
 const RUNS = {
-  martingale: { strategyKeys: ['martingale'], shoeCount: 2000, seed: 'third card' },
+  martingale: { strategyKeys: ['martingale'], shoeCount: 2000, seed: 'demo' },
   comparison: { strategyKeys: ['martingale', 'flat', 'paroli'], shoeCount: 2000 },
   wideComparison: { strategyKeys: ['extreme', 'locked', 'flat', 'paroli'], shoeCount: 300 },
   shortComparison: { strategyKeys: ['martingale', 'flat'], shoeCount: 10 },

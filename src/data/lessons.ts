@@ -55,7 +55,7 @@ export const LESSONS: Record<LessonId, Lesson> = {
       { textKey: 'commission' },
       { textKey: 'turnover' },
     ],
-    workedHand: [1, 6, 3, 11, 7, 2],
+    workedHand: [1, 6, 13, 11, 6, 2],
   },
   variance: {
     icon: 'pulse',

@@ -1,4 +1,4 @@
-import { countHandCards, dealCards, dealHands, dealShoe } from './hands';
+import { countHandCards, dealCards, dealHands } from './hands';
 import { MAX_CARDS_PER_HAND, MIN_CARDS_PER_HAND } from './outcomes';
 import { countShoeCards, RANK_COUNT } from './shuffle';
 import type { HandCards, Outcome, Rank } from './types';
@@ -64,6 +64,10 @@ export function countRemainingCards({ deckCount, cards }: CardShoe): number {
   return countShoeCards(deckCount) - cards.length;
 }
 
+export function isEmpty(shoe: ShoeContent): boolean {
+  return (shoe.mode === 'results' ? shoe.outcomes : shoe.cards).length === 0;
+}
+
 export function isExhausted(shoe: ShoeContent): boolean {
   if (shoe.mode === 'results') return shoe.outcomes.length >= calculateMaxResultCount(shoe.deckCount);
   return countRemainingCards(shoe) < MAX_CARDS_PER_HAND && !getTableState(shoe.cards).isMidHand;
@@ -75,60 +79,4 @@ export function listAvailableRanks(shoe: CardShoe): Rank[] {
   const dealtCounts = new Array<number>(RANK_COUNT).fill(0);
   for (const rank of shoe.cards) dealtCounts[rank - 1]++;
   return dealtCounts.flatMap((dealtCount, index) => (dealtCount < copiesPerRank ? [index + 1] : []));
-}
-
-export type ShoeEdit =
-  | { kind: 'add_card'; rank: Rank }
-  | { kind: 'deal_hand' }
-  | { kind: 'undo' }
-  | { kind: 'drop_pending_hand' }
-  | { kind: 'append_results'; outcomes: Outcome[] }
-  | { kind: 'splice_results'; index: number; deleteCount: number; outcomes: Outcome[] };
-
-function dealNextHand(shoe: CardShoe): Rank[] {
-  if (shoe.mode !== 'random') throw new TypeError(`deal_hand needs mode random, received ${shoe.mode}`);
-  const cards = dealShoe(shoe.deckCount, shoe.seed);
-  const nextBoundary = listHandBoundaries(cards).find((boundary) => boundary > shoe.cards.length);
-  return cards.slice(0, nextBoundary);
-}
-
-function editCards(shoe: CardShoe, edit: ShoeEdit): Rank[] {
-  switch (edit.kind) {
-    case 'add_card':
-      return listAvailableRanks(shoe).includes(edit.rank) ? [...shoe.cards, edit.rank] : shoe.cards;
-    case 'deal_hand':
-      return dealNextHand(shoe);
-    case 'undo':
-      return shoe.cards.slice(0, -1);
-    case 'drop_pending_hand':
-      return shoe.cards.slice(0, listHandBoundaries(shoe.cards).pop());
-    default:
-      throw new TypeError(`${edit.kind} needs mode results, received ${shoe.mode}`);
-  }
-}
-
-function editOutcomes({ outcomes }: ResultShoe, edit: ShoeEdit): Outcome[] {
-  switch (edit.kind) {
-    case 'append_results':
-      return [...outcomes, ...edit.outcomes];
-    case 'splice_results':
-      return [
-        ...outcomes.slice(0, edit.index),
-        ...edit.outcomes,
-        ...outcomes.slice(edit.index + edit.deleteCount),
-      ];
-    case 'undo':
-      return outcomes.slice(0, -1);
-    case 'drop_pending_hand':
-      return outcomes;
-    default:
-      throw new TypeError(`${edit.kind} needs mode manual or random, received results`);
-  }
-}
-
-/** Returns `shoe` after `edit`. An edit that needs more cards than the shoe holds changes nothing. */
-export function applyShoeEdit<Shoe extends ShoeContent>(shoe: Shoe, edit: ShoeEdit): Shoe {
-  if (shoe.mode !== 'results') return { ...shoe, cards: editCards(shoe, edit) };
-  const outcomes = editOutcomes(shoe, edit);
-  return outcomes.length > calculateMaxResultCount(shoe.deckCount) ? shoe : { ...shoe, outcomes };
 }

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { TapBlocker } from '../components/common/TapBlocker';
 import { WelcomeScreen } from '../screens/launch/WelcomeScreen';
 import { DrillScreen } from '../screens/learn/drill/DrillScreen';
 import { LessonScreen } from '../screens/learn/LessonScreen';
@@ -35,7 +36,15 @@ export function RootNavigator({ isFirstLaunch }: { isFirstLaunch: boolean }) {
 
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={STACK_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={STACK_OPTIONS}
+        layout={({ children, state }) => (
+          <>
+            {children}
+            <TapBlocker key={state.routes[state.index].key} />
+          </>
+        )}
+      >
         {isFirstLaunch ? (
           <Stack.Screen name="Welcome" component={WelcomeScreen} />
         ) : (

@@ -33,6 +33,8 @@ export interface SimulationSetupParams {
   options?: Partial<SimulationOptions>;
   /** Opens as a backtest over these shoes. */
   shoeIds?: string[];
+  /** For "Run again", when the repeated run was started. */
+  repeatedRunTime?: number;
 }
 
 /** The screens that cover the tab bar. */

@@ -1,11 +1,5 @@
-import {
-  applyShoeEdit,
-  isExhausted,
-  listOutcomes,
-  type ShoeContent,
-  type ShoeEdit,
-  type ShoeMode,
-} from '../engine/shoe';
+import { isEmpty, isExhausted, listOutcomes, type ShoeContent, type ShoeMode } from '../engine/shoe';
+import { applyShoeEdit, type ShoeEdit } from '../engine/shoeEdits';
 import type { Services } from '../services/Services';
 import { type Shoe, SHOE_RECORD } from '../storage/records/shoeRecord';
 import { generateId, generateSeed } from '../utils/identifiers';
@@ -74,9 +68,14 @@ export function createShoeStore({ clock }: Services) {
     return 'saved';
   }
 
+  async function discardIfEmpty(id: string): Promise<void> {
+    const shoe = collection.findItem(id);
+    if (shoe && isEmpty(shoe)) await collection.deleteItem(id);
+  }
+
   function renameShoe(id: string, name: string): Promise<void> {
     return collection.saveRecord({ ...getShoe(id), name });
   }
 
-  return { ...collection, startShoe, editShoe, endShoe, renameShoe };
+  return { ...collection, startShoe, editShoe, endShoe, discardIfEmpty, renameShoe };
 }

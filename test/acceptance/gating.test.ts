@@ -7,7 +7,15 @@ import {
   buildStrategy,
   buildStrategyEntry,
 } from '../builders/recordBuilders';
-import { advanceTime, fillFields, HOURS_AFTER_TRIAL, launchApp, openTab, pressButtons } from './appDriver';
+import {
+  advanceTime,
+  fillFields,
+  HOURS_AFTER_TRIAL,
+  launchApp,
+  openTab,
+  pressButtons,
+  selectOption,
+} from './appDriver';
 
 const STRATEGIES = [buildStrategy('First'), buildStrategy('Second')];
 
@@ -56,6 +64,15 @@ it.each([
   await advanceTime(1000);
 
   expect(screen.getByText(expected)).toBeOnTheScreen();
+});
+
+it('opens the Paywall for a shoe of an open report after the trial', async () => {
+  await expireAfterNavigating('Reports', ['First']);
+
+  await selectOption('Shoes');
+  await pressButtons(/^Shoe 1: /);
+
+  expect(screen.getByText('Keep testing your ideas')).toBeOnTheScreen();
 });
 
 it('lets an open editor save after the trial', async () => {

@@ -30,6 +30,23 @@ it.each([
   expect(getBeadRoad()).toHaveAccessibleName(`Bead road, ${expected}`);
 });
 
+it.each([
+  ['an added result', ['Tie']],
+  ['a change', ['Hand 1: Banker', 'Change to: Tie']],
+  ['an insertion', ['Hand 1: Banker', 'Insert before it: Tie']],
+  ['a removal', ['Hand 1: Banker', 'Remove']],
+])('undoes %s', async (_, buttonNames) => {
+  await pressButtons(...buttonNames, 'Undo');
+
+  expect(getBeadRoad()).toHaveAccessibleName('Bead road, 2 marks, ending Banker, Player');
+});
+
+it('undoes the last result of a resumed shoe', async () => {
+  await pressButtons('Undo');
+
+  expect(getBeadRoad()).toHaveAccessibleName('Bead road, 1 mark: Banker');
+});
+
 it('appends pasted results', async () => {
   await pasteResults('庄，t\nＰ');
 

@@ -128,10 +128,10 @@ it('drops an unfinished hand when the shoe is ended', async () => {
   expect(screen.getByText('412 cards left')).toBeOnTheScreen();
 });
 
-it('does not keep an empty shoe', async () => {
+it.each(['End shoe', 'Back'])('does not keep an empty shoe after %s', async (buttonName) => {
   await startFreeShoe();
 
-  await pressButtons('End shoe');
+  await pressButtons(buttonName);
 
   expect(screen.getByText('No shoes yet')).toBeOnTheScreen();
 });
@@ -162,7 +162,7 @@ it('offers a free user to resume the shoe in progress', async () => {
 it('lets a free user end the shoe in progress and start another', async () => {
   await startFreeShoe();
 
-  await pressButtons('Back', 'New shoe', 'End it and start another');
+  await pressButtons('7', 'Back', 'New shoe', 'End it and start another');
 
   expect(getButton('Start')).toBeOnTheScreen();
 });
@@ -171,7 +171,7 @@ it('lets an entitled user have several shoes in progress', async () => {
   await launchApp();
   await openTab('Shoe');
 
-  await pressButtons('New shoe', 'Start', 'Back', 'New shoe', 'Start', 'Back');
+  await pressButtons('New shoe', 'Start', '7', 'Back', 'New shoe', 'Start', '7', 'Back');
 
   expect(screen.getAllByText(/^Shoe \d$/)).toHaveLength(2);
 });

@@ -35,6 +35,36 @@ it('repeats a run that had a generated seed with Run again', async () => {
   expect(readReportLabels()).toEqual(expected);
 });
 
+it('does not remember the seed that Run again filled in', async () => {
+  await openSetup();
+  await fillFields({ Shoes: '20' });
+
+  await pressButtons('Run', 'Run again', 'Run', 'Back', 'New run');
+
+  expect(screen.getByLabelText('Seed (optional)')).toHaveDisplayValue('');
+});
+
+it('says on Run again that the strategy has changed', async () => {
+  const { clock } = await openSetup();
+  await runShoes(1);
+  clock.setOffsetHours(1);
+  await openTab('Strategies');
+  await pressButtons('Edit', 'Save');
+
+  await openTab('Reports');
+  await pressButtons('Run again');
+
+  expect(screen.getByText(/has changed since that report/)).toBeOnTheScreen();
+});
+
+it('allows one run at a time', async () => {
+  await startPausedRun();
+
+  await pressButtons('Back', 'Simulate');
+
+  expect(screen.getByRole('button', { name: 'Run' })).toBeDisabled();
+});
+
 it('remembers the settings across a restart', async () => {
   await openSetup();
   await fillFields({ 'Table maximum': '5 000' });

@@ -16,12 +16,12 @@ interface SeriesPlotProps extends SeriesScales {
 export const SeriesPlot = memo(function SeriesPlot({ lines, expectedLine, xScale, yScale }: SeriesPlotProps) {
   const { colors } = useTheme();
   const [left, right] = xScale.range();
-  const [bottom] = yScale.range();
+  const baseline = yScale(Math.max(yScale.domain()[0], 0));
   const buildLine = line<ChartPoint>(
     ([handIndex]) => xScale(handIndex),
     ([, amount]) => yScale(amount),
   ).digits(1);
-  const buildArea = area<ChartPoint>(buildLine.x(), bottom, buildLine.y()).digits(1);
+  const buildArea = area<ChartPoint>(buildLine.x(), baseline, buildLine.y()).digits(1);
   const isSingleLine = lines.length === 1;
 
   return (

@@ -24,19 +24,18 @@ const MIN_COLUMN_COUNT = 15;
 
 const BEAD_ROW: RoadRow = { roads: ['bead'], scale: 1, hasCaptions: false };
 const BIG_ROW: RoadRow = { roads: ['big'], scale: 1, hasCaptions: false };
-const MAIN_PAGE: RoadPage = { name: 'main', rows: [BEAD_ROW, BIG_ROW] };
 
 function buildDerivedRow(roads: readonly RoadName[]): RoadRow {
   return { roads, scale: DERIVED_SCALE, hasCaptions: true };
 }
 
 const TALL_PAGES: RoadPage[] = [
-  MAIN_PAGE,
+  { name: 'main', rows: [BEAD_ROW, BIG_ROW].map((row) => ({ ...row, hasCaptions: true })) },
   { name: 'derived', rows: [BIG_ROW, buildDerivedRow(['bigEye']), buildDerivedRow(['small', 'cockroach'])] },
 ];
 
 const MEDIUM_PAGES: RoadPage[] = [
-  MAIN_PAGE,
+  { name: 'main', rows: [BEAD_ROW, BIG_ROW] },
   { name: 'derived', rows: [BIG_ROW, buildDerivedRow(DERIVED_ROAD_NAMES)] },
 ];
 

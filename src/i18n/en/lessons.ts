@@ -94,7 +94,7 @@ export const lessons = {
     },
     martingale: {
       title: 'The martingale',
-      text: 'A <b>progression</b> changes the stake after each result. The best known is the martingale: double after every loss, so that one win recovers everything and leaves one unit of profit.\n\nHere it is on Player, starting at {{baseUnit, number}}. Look at what the last bet risks, and at what it gains.',
+      text: 'A <b>progression</b> changes the stake after each result. The best known is the martingale: double after every loss, so that one win recovers everything and leaves one unit of profit. On Banker even that fails: after five losses, the commission is more than the unit.\n\nHere it is on Player, starting at {{baseUnit, number}}. Look at what the last bet risks, and at what it gains.',
     },
     losingStreaks: {
       title: 'Long streaks are not rare',

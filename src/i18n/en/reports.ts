@@ -8,6 +8,8 @@ export const simulation = {
   needsStrategy: 'Choose a strategy to run.',
   needsStrategies: 'Choose at least two strategies to compare.',
   needsShoes: 'A backtest needs at least one saved shoe.',
+  otherRunActive: 'Another simulation is running. You can follow or cancel it in Reports.',
+  editedSinceReport: 'The strategy has changed since that report, so the result may differ.',
   lockedBacktest: 'A locked strategy runs on random shoes only.',
   source: 'Shoes to play',
   sources: { random: 'Random shoes', recorded: 'My shoes' },

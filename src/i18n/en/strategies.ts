@@ -135,8 +135,10 @@ export const editor = {
     stop_loss_one: '<b>One loss</b> reaches the stop-loss.',
     stop_loss_other: '<b>{{count}} losses in a row</b> reach the stop-loss.',
     covered: 'This bankroll covers over <b>{{count, number}} losses in a row</b>.',
-    wins_one: '<b>One win</b> makes {{net}} before commission.',
-    wins_other: '<b>{{count}} wins in a row</b> make {{net}} before commission.',
+    commission: 'commission',
+    commissionAndTie: 'commission and lost Tie bets',
+    wins_one: '<b>One win</b> makes {{net}} before {{costs}}.',
+    wins_other: '<b>{{count}} wins in a row</b> make {{net}} before {{costs}}.',
   },
   saved: 'Strategy saved',
 } as const;

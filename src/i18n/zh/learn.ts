@@ -33,7 +33,7 @@ export const drill = {
   progressSummary:
     '共 {{caseCount, number}} 种情形，已掌握 {{knownCount, number}} 种，答错 {{missedCount, number}} 种',
   score: '答对 {{correctCount, number}} / {{questionCount, number}}',
-  noMisses: '全部正确。下一轮会多出你还没见过的情形。',
+  noMisses: '全部正确。下一轮会优先考你没见过的情形。',
   missesReturn: '答错的情形之后会更常出现。',
   missesTitle: '错题回顾',
   again: '再来一轮',

@@ -20,11 +20,13 @@ import { RunNotices, TooFewSessionsCard } from './RunNotices';
 import { RunSettingsCard } from './RunSettingsCard';
 import { hasEnoughSessions } from './sessionShares';
 import { useRunDetail } from './useRunDetail';
+import { useRunGate } from './useRunGate';
 
 export function ComparisonScreen({ navigation, route }: ReportsScreenProps<'Comparison'>) {
   const { runId } = route.params;
   const { t } = useTranslation();
   const run = useStoredItem(useStores().runs, runId);
+  const openGated = useRunGate();
   const { detail, fallback } = useRunDetail(runId);
 
   function renderComparison(runDetail: RunDetail) {
@@ -49,7 +51,7 @@ export function ComparisonScreen({ navigation, route }: ReportsScreenProps<'Comp
               leading={<Icon name="ellipse" color={SERIES_COLORS[strategyIndex]} size={16} />}
               title={report.name}
               subtitle={`${formatSignedMoney(report.net)} · ${describeStop(t, report)}`}
-              onPress={() => navigation.navigate('Report', { runId, strategyIndex })}
+              onPress={() => openGated(runId, () => navigation.navigate('Report', { runId, strategyIndex }))}
             />
           ))}
         </ListCard>

@@ -9,8 +9,9 @@ import { createThemedStyles } from '../../styles/useTheme';
 import { formatNumber, formatPercent, formatSignedMoney } from '../../utils/formatNumbers';
 import type { RiskReport } from './sessionShares';
 
-/** With less width for each column, labels move above their values. */
-const MIN_COLUMN_WIDTH = 84;
+const LABEL_WIDTH = 98;
+const MIN_COLUMN_WIDTH = 72;
+const CHARACTER_WIDTH = 9;
 
 /** Each row formats one figure of a report, or returns null for a figure that a locked strategy hides. */
 const ROWS = {
@@ -26,11 +27,19 @@ const ROWS = {
 
 const ROW_NAMES = Object.keys(ROWS) as (keyof typeof ROWS)[];
 
+function estimateColumnWidth(report: RiskReport): number {
+  const textWidths = ROW_NAMES.map((rowName) => (ROWS[rowName](report)?.length ?? 0) * CHARACTER_WIDTH);
+  return Math.max(MIN_COLUMN_WIDTH, ...textWidths);
+}
+
+/** The session figures side by side. When the columns do not fit, each label moves above its values. */
 export function ComparisonTable({ reports }: { reports: RiskReport[] }) {
   const { t } = useTranslation();
   const styles = useStyles();
   const { width, onLayout } = useMeasuredSize();
-  const isStacked = width < (reports.length + 1) * MIN_COLUMN_WIDTH;
+  const columnWidths = reports.map(estimateColumnWidth);
+  const isStacked =
+    width < columnWidths.reduce((sum, columnWidth) => sum + columnWidth, LABEL_WIDTH + 2 * SPACING.medium);
   const labelStyle = isStacked ? styles.stackedLabel : styles.label;
 
   return (
@@ -47,7 +56,7 @@ export function ComparisonTable({ reports }: { reports: RiskReport[] }) {
             align="right"
             isFixed
             numberOfLines={2}
-            style={styles.cell}
+            style={{ flex: columnWidths[index] }}
           >
             {name}
           </AppText>
@@ -74,7 +83,7 @@ export function ComparisonTable({ reports }: { reports: RiskReport[] }) {
                 variant={isStacked ? 'label' : 'smallBold'}
                 align="right"
                 isFixed
-                style={styles.cell}
+                style={{ flex: columnWidths[index] }}
               >
                 {value}
               </AppText>
@@ -90,7 +99,6 @@ const useStyles = createThemedStyles((colors) => ({
   table: { gap: SPACING.small, paddingHorizontal: SPACING.medium },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.tiny },
   divided: { paddingTop: SPACING.small, borderTopWidth: 1, borderTopColor: colors.border },
-  label: { width: 98 },
+  label: { width: LABEL_WIDTH },
   stackedLabel: { width: '100%' },
-  cell: { flex: 1, minWidth: 1 },
 }));

@@ -21,6 +21,7 @@ import { KeptItemsCard } from '../settings/KeptItemsCard';
 import { getRunTitle } from './describeRun';
 import { FinishedRunRow } from './FinishedRunRow';
 import { UnfinishedRunCard } from './UnfinishedRunCard';
+import { useRunGate } from './useRunGate';
 import { getRunRoute, useShowFinishedRun } from './useShowFinishedRun';
 
 export function ReportListScreen({ navigation }: ReportsScreenProps<'ReportList'>) {
@@ -29,6 +30,7 @@ export function ReportListScreen({ navigation }: ReportsScreenProps<'ReportList'
   const runs = useStoredValue(stores.runs);
   const accessStatus = useAccessStatus();
   const runGated = useGate();
+  const openGated = useRunGate();
   const showFinishedRun = useShowFinishedRun();
   const { requestDeletion, deletionDialog } = useDeletion('runs');
 
@@ -44,11 +46,6 @@ export function ReportListScreen({ navigation }: ReportsScreenProps<'ReportList'
     navigation.dispatch(CommonActions.navigate(name, params));
   }
 
-  function handlePressRun(run: Run) {
-    if (run.id === stores.simulation.getState().latestRunId) openRun(run);
-    else runGated(() => openRun(run));
-  }
-
   function renderRun({ item: run, index }: { item: Run; index: number }) {
     const item = { id: run.id, name: getRunTitle(run) };
     return (
@@ -61,7 +58,7 @@ export function ReportListScreen({ navigation }: ReportsScreenProps<'ReportList'
           />
         ) : (
           <SwipeToDelete itemName={item.name} onDelete={() => requestDeletion(item)}>
-            <FinishedRunRow run={run} onPress={() => handlePressRun(run)} />
+            <FinishedRunRow run={run} onPress={() => openGated(run.id, () => openRun(run))} />
           </SwipeToDelete>
         )}
       </FadeUp>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/common/Button';
 import { Card } from '../../components/common/Card';
 import { FigureList } from '../../components/common/FigureList';
+import { useStores } from '../../context/AppContext';
 import type { RunDetail } from '../../stores/runs/runDetail';
 import { countSourceShoes } from '../../stores/runs/runInput';
 import { formatNumber, formatOptionalNumber } from '../../utils/formatNumbers';
@@ -11,7 +12,7 @@ import { useRootNavigation } from '../hooks/useRootNavigation';
 
 /** A run's settings, with "Run again" for the strategies of `strategyIds`. */
 export function RunSettingsCard({
-  detail: { settings, source },
+  detail: { runId, settings, source },
   strategyIds,
 }: {
   detail: RunDetail;
@@ -19,6 +20,7 @@ export function RunSettingsCard({
 }) {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { runs } = useStores();
   const runGated = useGate();
 
   function openSetup() {
@@ -29,6 +31,7 @@ export function RunSettingsCard({
     navigation.navigate('SimulationSetup', {
       strategyIds,
       isComparison: strategyIds.length > 1,
+      repeatedRunTime: runs.findItem(runId)?.startedAt,
       ...sourceParams,
     });
   }

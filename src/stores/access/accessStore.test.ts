@@ -46,10 +46,21 @@ it.each([
 });
 
 it('ends the trial when a restore finds an earlier purchase', async () => {
+  const { access, billing, clock } = await startTrial();
+  await billing.setStatus('active', 1);
+
+  await access.restorePurchases();
+  clock.setOffsetHours(2);
+
+  expect(access.getStatus()).toBe('expired');
+});
+
+it('ends the trial when a refresh first shows an expired purchase', async () => {
   const { access, billing } = await startTrial();
   await billing.setStatus('expired');
 
-  await access.restorePurchases();
+  access.refreshInBackground();
+  await jest.runAllTimersAsync();
 
   expect(access.getStatus()).toBe('expired');
 });

@@ -8,7 +8,7 @@ import {
   TRIAL_RECORD,
 } from '../../storage/records/accessRecords';
 import { createSingletonStore } from '../singletonStore';
-import { type AccessStatus, getAccessStatus, isSubscriptionCurrent } from './entitlement';
+import { type AccessStatus, getAccessStatus, hasPurchased, isSubscriptionCurrent } from './entitlement';
 
 export type BillingOutcome =
   'purchased' | 'cancelled' | 'pending' | 'restored' | 'nothing_to_restore' | 'only_expired';
@@ -47,16 +47,28 @@ export function createAccessStore({ billing, clock }: Services) {
 
   /** Records acceptance of the notice. It gives no trial when the store has already shown a past purchase. */
   async function acceptNotice(): Promise<void> {
-    const knownEntitlement = await entitlement.loadValue();
-    const hasPastPurchase = knownEntitlement !== null && knownEntitlement.status !== 'none';
+    const hasPastPurchase = hasPurchased(await entitlement.loadValue());
     const now = clock.getTime();
     const trialEndsAt = hasPastPurchase ? now : now + TRIAL_DURATION_MS;
     await trial.saveValue({ firstLaunchAt: now, noticeAcceptedAt: now, trialEndsAt });
   }
 
+  async function endTrialStartedAfter(purchasedAt: number): Promise<void> {
+    const currentTrial = await trial.loadValue();
+    if (currentTrial === null || purchasedAt >= currentTrial.firstLaunchAt) return;
+    await trial.applyValue({
+      ...currentTrial,
+      trialEndsAt: Math.min(currentTrial.trialEndsAt, clock.getTime()),
+    });
+  }
+
   async function refreshEntitlement(): Promise<void> {
     const sequenceNumber = ++latestSequenceNumber;
-    await applyResponse(await billing.getEntitlement(), sequenceNumber);
+    const response = await billing.getEntitlement();
+    // A purchase that is already expired when the app first learns of it was made before this installation.
+    const revealsPastPurchase = response.status === 'expired' && !hasPurchased(await entitlement.loadValue());
+    await applyResponse(response, sequenceNumber);
+    if (revealsPastPurchase) await endTrialStartedAfter(-Infinity);
   }
 
   function refreshInBackground(): void {
@@ -68,15 +80,6 @@ export function createAccessStore({ billing, clock }: Services) {
     const result = await billing.purchase(PRODUCT_IDS[plan]);
     if (result.kind === 'purchased') await applyResponse(result.entitlement, ++latestSequenceNumber);
     return result.kind;
-  }
-
-  async function endTrialStartedAfter(purchasedAt: number): Promise<void> {
-    const currentTrial = await trial.loadValue();
-    if (currentTrial === null || purchasedAt >= currentTrial.firstLaunchAt) return;
-    await trial.applyValue({
-      ...currentTrial,
-      trialEndsAt: Math.min(currentTrial.trialEndsAt, clock.getTime()),
-    });
   }
 
   async function restorePurchases(): Promise<BillingOutcome> {

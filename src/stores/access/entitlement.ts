@@ -3,6 +3,10 @@ import type { Entitlement, Trial } from '../../storage/records/accessRecords';
 
 export type AccessStatus = 'subscribed' | 'grace' | 'trial' | 'trial_ended' | 'expired';
 
+export function hasPurchased(entitlement: Entitlement | null): boolean {
+  return entitlement !== null && entitlement.status !== 'none';
+}
+
 export function isSubscriptionCurrent(entitlement: Entitlement | null, now: number): boolean {
   if (entitlement?.status !== 'active' && entitlement?.status !== 'grace') return false;
   return now < (entitlement.expiresAt ?? entitlement.lastCheckedAt + UNDATED_ENTITLEMENT_DURATION_MS);
@@ -16,7 +20,7 @@ export function getAccessStatus(
   if (isSubscriptionCurrent(entitlement, now))
     return entitlement?.status === 'grace' ? 'grace' : 'subscribed';
   if (trial !== null && now < trial.trialEndsAt) return 'trial';
-  return entitlement === null || entitlement.status === 'none' ? 'trial_ended' : 'expired';
+  return hasPurchased(entitlement) ? 'expired' : 'trial_ended';
 }
 
 export function isSubscriber(status: AccessStatus): boolean {

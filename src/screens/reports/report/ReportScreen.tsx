@@ -19,6 +19,7 @@ import { RunFrame } from '../RunFrame';
 import { RunNotices } from '../RunNotices';
 import { RunSettingsCard } from '../RunSettingsCard';
 import { useRunDetail } from '../useRunDetail';
+import { useRunGate } from '../useRunGate';
 import { RiskView } from './RiskView';
 import { RunOverview } from './RunOverview';
 import { ShoeResultList } from './ShoeResultList';
@@ -32,6 +33,7 @@ export function ReportScreen({ navigation, route }: ReportsScreenProps<'Report'>
   const run = useStoredItem(useStores().runs, runId);
   const { detail, fallback } = useRunDetail(runId);
   const runGated = useGate();
+  const openGated = useRunGate();
   const [view, setView] = useState<(typeof VIEWS)[number]>('overview');
 
   const handleShare = useAction(async ({ name, bankroll, shoeNets }: StrategyReport) => {
@@ -55,7 +57,9 @@ export function ReportScreen({ navigation, route }: ReportsScreenProps<'Report'>
         <ShoeResultList
           report={report}
           header={viewSelector}
-          onOpenShoe={(shoeIndex) => navigation.navigate('ReportShoe', { runId, strategyIndex, shoeIndex })}
+          onOpenShoe={(shoeIndex) =>
+            openGated(runId, () => navigation.navigate('ReportShoe', { runId, strategyIndex, shoeIndex }))
+          }
         />
       );
     }

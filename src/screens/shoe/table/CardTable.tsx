@@ -19,9 +19,9 @@ import {
   type CardShoe,
   countRemainingCards,
   listAvailableRanks,
-  type ShoeEdit,
   type TableState,
 } from '../../../engine/shoe';
+import { type ShoeEdit } from '../../../engine/shoeEdits';
 import type { Rank } from '../../../engine/types';
 
 interface CardTableProps {

@@ -10,7 +10,8 @@ import { BeadStrip } from '../../../components/table/BeadStrip';
 import { KeyRow, UndoKey } from '../../../components/table/Key';
 import { OutcomeKeys } from '../../../components/table/OutcomeKeys';
 import { TablePrompt } from '../../../components/table/TablePrompt';
-import { calculateMaxResultCount, type ResultShoe, type ShoeEdit } from '../../../engine/shoe';
+import { calculateMaxResultCount, type ResultShoe } from '../../../engine/shoe';
+import { invertResultEdit, type ResultEdit, type ShoeEdit } from '../../../engine/shoeEdits';
 import { SPACING } from '../../../styles/theme';
 import { PasteResultsDialog } from './PasteResultsDialog';
 import { ResultDialog } from './ResultDialog';
@@ -26,8 +27,20 @@ export function ResultTable({
   const { t } = useTranslation();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const [isPasting, setIsPasting] = useState(false);
+  const [undoStack, setUndoStack] = useState<ResultEdit[]>([]);
   const freeCount = calculateMaxResultCount(deckCount) - outcomes.length;
   const isFull = freeCount === 0;
+
+  function editResults(edit: ResultEdit) {
+    setUndoStack((stack) => [...stack, invertResultEdit(outcomes, edit)]);
+    onEdit(edit);
+  }
+
+  /** Reverses the latest edit, or removes the last result when the shoe has none since it was opened. */
+  function handleUndo() {
+    setUndoStack(undoStack.slice(0, -1));
+    onEdit(undoStack.at(-1) ?? { kind: 'undo' });
+  }
 
   return (
     <>
@@ -58,9 +71,9 @@ export function ResultTable({
         <KeyRow isTall>
           <OutcomeKeys
             disabled={isFull}
-            onPress={(outcome) => onEdit({ kind: 'append_results', outcomes: [outcome] })}
+            onPress={(outcome) => editResults({ kind: 'append_results', outcomes: [outcome] })}
           />
-          <UndoKey disabled={outcomes.length === 0} onPress={() => onEdit({ kind: 'undo' })} />
+          <UndoKey disabled={outcomes.length === 0 && undoStack.length === 0} onPress={handleUndo} />
         </KeyRow>
       </ScreenFooter>
       {editedIndex !== null && (
@@ -68,14 +81,14 @@ export function ResultTable({
           index={editedIndex}
           outcome={outcomes[editedIndex]}
           canInsert={!isFull}
-          onEdit={onEdit}
+          onEdit={editResults}
           onClose={() => setEditedIndex(null)}
         />
       )}
       {isPasting && (
         <PasteResultsDialog
           maxCount={freeCount}
-          onAdd={(pasted) => onEdit({ kind: 'append_results', outcomes: pasted })}
+          onAdd={(pasted) => editResults({ kind: 'append_results', outcomes: pasted })}
           onClose={() => setIsPasting(false)}
         />
       )}

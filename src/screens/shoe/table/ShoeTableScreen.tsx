@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
@@ -7,7 +7,8 @@ import { Screen } from '../../../components/layout/Screen';
 import { HeaderButton, ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useStores } from '../../../context/AppContext';
 import { useStoredItem } from '../../../context/useStoredItem';
-import { getTableState, type ShoeEdit } from '../../../engine/shoe';
+import { getTableState } from '../../../engine/shoe';
+import { type ShoeEdit } from '../../../engine/shoeEdits';
 import type { RootScreenProps } from '../../../navigation/types';
 import { showFailure, useAction } from '../../hooks/useAction';
 import { CardTable } from './CardTable';
@@ -19,6 +20,14 @@ export function ShoeTableScreen({ navigation, route }: RootScreenProps<'ShoeTabl
   const { shoes } = useStores();
   const shoe = useStoredItem(shoes, shoeId);
   const [isConfirmingEnd, setIsConfirmingEnd] = useState(false);
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', () => {
+        shoes.discardIfEmpty(shoeId).catch((error: unknown) => showFailure(t, error));
+      }),
+    [navigation, shoes, shoeId, t],
+  );
 
   // Not a `useAction`, which would drop a tap made while the previous card is being written.
   const handleEdit = useCallback(

@@ -20,7 +20,7 @@ export function StakePreview({ form }: { form: StrategyForm }) {
   if (rules === null) return <Notice tone="neutral" icon="bar-chart" text={t('editor.preview.incomplete')} />;
 
   const losing = playStreak(rules, { lossCount: MAX_LOSS_COUNT });
-  const winning = playStreak(rules, { winCount: BAR_COUNT });
+  const winning = playStreak({ ...rules, betTie: false }, { winCount: BAR_COUNT });
   const losingEnd = losing.stop === 'bankrupt' || losing.stop === 'stop_loss' ? losing.stop : 'covered';
 
   return (
@@ -34,6 +34,7 @@ export function StakePreview({ form }: { form: StrategyForm }) {
       </TintedFigure>
       <TintedFigure
         caption={t('editor.preview.wins', {
+          costs: t(rules.betTie ? 'editor.preview.commissionAndTie' : 'editor.preview.commission'),
           count: winning.stakes.length,
           net: formatSignedMoney(winning.net),
         })}

@@ -1,25 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
 import { Button } from '../../../components/common/Button';
 import { ErrorNotice, Notice } from '../../../components/common/Notice';
 import { ScreenFooter } from '../../../components/layout/Screen';
-import { useStores } from '../../../context/AppContext';
 import { RunProgress } from '../../reports/RunProgress';
+import type { RunState } from './useStartRun';
 
 interface RunFooterProps {
   /** Why the run cannot start, or null when it can. */
   blockingReason: string | null;
-  hasFailed: boolean;
+  runState: RunState;
   onRun: () => void;
 }
 
-export function RunFooter({ blockingReason, hasFailed, onRun }: RunFooterProps) {
+export function RunFooter({ blockingReason, runState, onRun }: RunFooterProps) {
   const { t } = useTranslation();
-  const isRunning = useStore(useStores().simulation, ({ activeRun }) => activeRun !== null);
+  const hasFailed = runState === 'failed';
   return (
     <ScreenFooter>
-      {isRunning ? (
+      {runState === 'running' ? (
         <RunProgress />
       ) : (
         <>

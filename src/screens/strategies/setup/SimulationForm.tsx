@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Notice } from '../../../components/common/Notice';
 import { ScreenScroll } from '../../../components/layout/ScreenContent';
 import { LIMITS } from '../../../config/limits';
 import type { SimulationOptions } from '../../../storage/records/preferenceRecords';
@@ -27,6 +28,8 @@ interface SimulationFormProps {
   /** Null for random shoes. */
   initialShoeIds: string[] | null;
   initialOptions: SimulationOptions;
+  /** When the run that this one repeats was started. */
+  repeatedRunTime?: number;
 }
 
 export function SimulationForm({
@@ -36,10 +39,11 @@ export function SimulationForm({
   initialStrategyIds,
   initialShoeIds,
   initialOptions,
+  repeatedRunTime = Infinity,
 }: SimulationFormProps) {
   const { t } = useTranslation();
   const runGated = useGate();
-  const { startRun, hasFailed } = useStartRun();
+  const { startRun, runState } = useStartRun(initialOptions.seed);
   const [strategyIds, setStrategyIds] = useState(initialStrategyIds);
   const [shoeIds, setShoeIds] = useState(initialShoeIds);
 
@@ -55,6 +59,7 @@ export function SimulationForm({
   const handleRun = useAction(createSubmitHandler((options) => startRun(strategies, options, recordedShoes)));
 
   function findBlockingReason(): string | null {
+    if (runState === 'other_run_active') return t('simulation.otherRunActive');
     if (isComparison && strategies.length < LIMITS.minComparisonSize) return t('simulation.needsStrategies');
     if (strategies.length === 0) return t('simulation.needsStrategy');
     if (recordedShoes && strategies.some(({ locked }) => locked)) return t('simulation.lockedBacktest');
@@ -70,6 +75,9 @@ export function SimulationForm({
           isComparison={isComparison}
           onChoose={setStrategyIds}
         />
+        {strategies.some(({ updatedAt }) => updatedAt > repeatedRunTime) && (
+          <Notice tone="accent" icon="create" text={t('simulation.editedSinceReport')} />
+        )}
         <ShoeSourceCard
           form={form}
           endedShoes={endedShoes}
@@ -80,7 +88,7 @@ export function SimulationForm({
       </ScreenScroll>
       <RunFooter
         blockingReason={findBlockingReason()}
-        hasFailed={hasFailed}
+        runState={runState}
         onRun={() => runGated(handleRun)}
       />
     </>

@@ -42,6 +42,7 @@ export function SimulationSetupScreen({ navigation, route: { params } }: RootScr
             isComparison={isComparison}
             initialStrategyIds={params.strategyIds ?? recentStrategies.map(({ id }) => id)}
             initialShoeIds={params.shoeIds ?? null}
+            repeatedRunTime={params.repeatedRunTime}
             initialOptions={{ ...rememberedOptions.value, ...params.options }}
           />
         )}

@@ -10,11 +10,17 @@ import type { Strategy } from '../../../stores/strategies/strategy';
 import { generateId, generateSeed } from '../../../utils/identifiers';
 import { useShowFinishedRun } from '../../reports/useShowFinishedRun';
 
-/** Starts a run from the setup form and shows its report. A retry replaces the attempt that failed. */
-export function useStartRun() {
+export type RunState = 'idle' | 'running' | 'failed' | 'other_run_active';
+
+/**
+ * Starts a run from the setup form and shows its report. A retry replaces the attempt that failed.
+ * `initialSeed` is what the form opened with.
+ */
+export function useStartRun(initialSeed: string | null) {
   const { runs, simulation, simulationOptions } = useStores();
   const showFinishedRun = useShowFinishedRun();
   const [latestRunId, setLatestRunId] = useState<string>();
+  const activeRunId = useStore(simulation, ({ activeRun }) => activeRun?.runId);
   const failedRun = useStore(runs, (state) =>
     state.value.find(({ id, status }) => id === latestRunId && status === 'failed'),
   );
@@ -28,14 +34,20 @@ export function useStartRun() {
 
     Keyboard.dismiss();
     if (failedRun) await runs.deleteItem(failedRun.id);
-    await simulationOptions.saveValue(
-      recordedShoes ? { ...simulationOptions.getState().value, ...settings } : options,
-    );
+    // Only a seed that the user typed is remembered. One that "Run again" filled in would repeat in every run.
+    const remembered = simulationOptions.getState().value;
+    const randomOptions = { shoeCount, seed: seed === initialSeed ? remembered.seed : seed };
+    await simulationOptions.saveValue({ ...(recordedShoes ? remembered : randomOptions), ...settings });
     const id = generateId();
     setLatestRunId(id);
     const strategyIds = strategies.map((strategy) => strategy.id);
     showFinishedRun(await simulation.startRun({ id, strategyIds, settings, source }));
   }
 
-  return { startRun, hasFailed: failedRun !== undefined };
+  function getRunState(): RunState {
+    if (activeRunId === undefined) return failedRun ? 'failed' : 'idle';
+    return activeRunId === latestRunId ? 'running' : 'other_run_active';
+  }
+
+  return { startRun, runState: getRunState() };
 }

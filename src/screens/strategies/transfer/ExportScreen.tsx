@@ -83,6 +83,7 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>) {
               form={form}
               name="passphrase"
               nextName="confirmation"
+              dependentNames={['confirmation']}
               label={t('transfer.passphrase')}
               hint={t('transfer.passphraseHint')}
               readOnly={isRunning}

@@ -1,5 +1,6 @@
 import { buildRandomShoe, buildResultShoe } from '../../test/builders/recordBuilders';
-import { applyShoeEdit, type CardShoe, isExhausted } from './shoe';
+import { type CardShoe, isExhausted } from './shoe';
+import { applyShoeEdit } from './shoeEdits';
 
 it('ignores a card whose rank is used up', () => {
   const shoe: CardShoe = { mode: 'manual', deckCount: 1, cards: [1, 1, 1, 1] };
