@@ -96,3 +96,21 @@ test('renders only part of a 10,000-row shoe table', async ({ app, page }) => {
 
   expect(await page.getByLabel(/^Shoe [\d,]+: /).count()).toBeLessThan(200);
 });
+
+test('enters no card from a double tap on Start', async ({ app, page }) => {
+  await app.launchApp();
+  await app.openTab('shoe');
+  await app.pressButton('shoe.new');
+  await app.findControl('button', 'shoe.start').hover();
+  // With the timers paused, the two taps are close together however slow the machine is.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 60_000);
+
+  await app.pressButton('shoe.start');
+  await app.waitForText('shoe.end');
+  await page.mouse.down();
+  await page.mouse.up();
+  await page.clock.resume();
+
+  await expect(app.findText('416 cards left')).toBeVisible();
+});

@@ -67,3 +67,14 @@ it('adds nothing from text with an unreadable character', async () => {
 
   expect(getBeadRoad()).toHaveAccessibleName('Bead road, 2 marks, ending Banker, Player');
 });
+
+it.each([
+  ['keeps text that was not added', 'BP X', ['Cancel'], 'BP X'],
+  ['clears text that was added', 'BP', [], ''],
+])('%s when Paste opens again', async (_, text, buttonNames, expected) => {
+  await pasteResults(text);
+
+  await pressButtons(...buttonNames, 'Paste');
+
+  expect(screen.getByLabelText('Results, oldest first')).toHaveDisplayValue(expected);
+});

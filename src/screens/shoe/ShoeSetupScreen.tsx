@@ -8,8 +8,7 @@ import { IconTile } from '../../components/common/IconTile';
 import { ListCard } from '../../components/common/ListCard';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { DeckCountTiles } from '../../components/forms/DeckCountTiles';
-import { FormTextField } from '../../components/forms/FormTextField';
-import { VERBATIM_INPUT_PROPS } from '../../components/forms/TextField';
+import { SeedField } from '../../components/forms/SeedField';
 import { Screen, ScreenFooter } from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/ScreenContent';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -69,16 +68,7 @@ export function ShoeSetupScreen({ navigation }: RootScreenProps<'ShoeSetup'>) {
         </ListCard>
         <Card>
           <DeckCountTiles value={deckCount} onChange={setDeckCount} />
-          {mode === 'random' && (
-            <FormTextField
-              {...VERBATIM_INPUT_PROPS}
-              form={form}
-              name="seed"
-              label={t('game.optionalSeed')}
-              placeholder={t('game.randomSeed')}
-              hint={t('shoe.seedHint')}
-            />
-          )}
+          {mode === 'random' && <SeedField form={form} name="seed" hint={t('shoe.seedHint')} />}
         </Card>
       </ScreenScroll>
       <ScreenFooter>

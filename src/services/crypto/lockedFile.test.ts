@@ -69,6 +69,7 @@ it.each([
   ['a byte order mark', `\uFEFF${V1_TEXT}`],
   ['CRLF line ends', V1_TEXT.replaceAll('\n', '\r\n')],
   ['reordered keys on one line', JSON.stringify(Object.fromEntries(Object.entries(V1_FIELDS).reverse()))],
+  ['another date format', JSON.stringify({ ...V1_FIELDS, createdAt: '2027-01-08 12:00:00+0800' })],
   ['escaped slashes', V1_TEXT.replaceAll('/', '\\/')],
 ])('opens the file with %s', async (_, text) => {
   expect(await importText(text)).toMatchObject({ kind: 'unlocked' });

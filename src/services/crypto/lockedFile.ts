@@ -26,7 +26,8 @@ const lockedFileSchema = z.object({
   salt: bytesSchema.refine((bytes) => bytes.length === SALT_LENGTH),
   iv: bytesSchema.refine((bytes) => bytes.length === IV_LENGTH),
   ciphertext: bytesSchema.refine((bytes) => bytes.length > TAG_LENGTH),
-  createdAt: z.iso.datetime({ offset: true, local: true }),
+  // Nothing reads the date, so a file from a writer that spells it another way still opens.
+  createdAt: z.string(),
 });
 
 const plaintextSchema = z

@@ -12,12 +12,14 @@ import { useAction } from '../../hooks/useAction';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 
 interface PasteResultsDialogProps {
+  /** The dialog stays mounted while closed, so that closing it does not lose the text. */
+  isOpen: boolean;
   maxCount: number;
   onAdd: (outcomes: Outcome[]) => void;
   onClose: () => void;
 }
 
-export function PasteResultsDialog({ maxCount, onAdd, onClose }: PasteResultsDialogProps) {
+export function PasteResultsDialog({ isOpen, maxCount, onAdd, onClose }: PasteResultsDialogProps) {
   const { t } = useTranslation();
   const schema = z.object({ results: createTextSchema((text) => parseOutcomes(text, maxCount)) });
   const { form, createSubmitHandler } = useValidatedForm(schema, { results: '' }, ['results']);
@@ -25,10 +27,12 @@ export function PasteResultsDialog({ maxCount, onAdd, onClose }: PasteResultsDia
   const handleAdd = useAction(
     createSubmitHandler(({ results }) => {
       onAdd(results);
+      form.reset();
       onClose();
     }),
   );
 
+  if (!isOpen) return null;
   return (
     <Dialog title={t('shoe.results.pasteTitle')} onDismiss={onClose}>
       <DialogForm confirmLabel={t('shoe.results.add')} onConfirm={handleAdd} onCancel={onClose}>

@@ -85,13 +85,12 @@ export function ResultTable({
           onClose={() => setEditedIndex(null)}
         />
       )}
-      {isPasting && (
-        <PasteResultsDialog
-          maxCount={freeCount}
-          onAdd={(pasted) => editResults({ kind: 'append_results', outcomes: pasted })}
-          onClose={() => setIsPasting(false)}
-        />
-      )}
+      <PasteResultsDialog
+        isOpen={isPasting}
+        maxCount={freeCount}
+        onAdd={(pasted) => editResults({ kind: 'append_results', outcomes: pasted })}
+        onClose={() => setIsPasting(false)}
+      />
     </>
   );
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
 import { CommissionNotice } from '../../../components/common/CommissionNotice';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { VERBATIM_INPUT_PROPS } from '../../../components/forms/TextField';
+import { SeedField } from '../../../components/forms/SeedField';
 import { Columns } from '../../../components/layout/Columns';
 import type { Shoe } from '../../../storage/records/shoeRecord';
 import { parsePercentage } from '../../../utils/parseNumbers';
@@ -60,15 +60,7 @@ export function TableSettingsCard({
           label={t('simulation.shoesPerSession')}
           inputMode="numeric"
         />
-        {hasSeed && (
-          <FormTextField
-            {...VERBATIM_INPUT_PROPS}
-            form={form}
-            name="seed"
-            label={t('game.optionalSeed')}
-            placeholder={t('game.randomSeed')}
-          />
-        )}
+        {hasSeed && <SeedField form={form} name="seed" />}
       </Columns>
       <AppText variant="caption" color="secondaryText">
         {t('simulation.sessionHint')}
