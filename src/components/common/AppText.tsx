@@ -44,11 +44,15 @@ export function AppText({
 
   function renderSpans(spanColor: ColorName) {
     const boldStyle = [getFontStyle(800, text), { color: colors[spanColor] }];
-    return text.split(/<\/?b>/).map((span, index) => (
-      <Text key={index} style={index % 2 === 1 && boldStyle}>
-        {span}
-      </Text>
-    ));
+    return text.split(/<\/?b>/).map((span, index) =>
+      index % 2 === 0 ? (
+        span
+      ) : (
+        <Text key={index} style={boldStyle}>
+          {span}
+        </Text>
+      ),
+    );
   }
 
   return (

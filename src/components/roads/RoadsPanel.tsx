@@ -8,7 +8,6 @@ import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import type { ValueProps } from '../forms/Option';
 import { SegmentedControl } from '../forms/SegmentedControl';
-import { Columns } from '../layout/Columns';
 import { useMeasuredSize } from '../layout/useMeasuredSize';
 import { calculateCellSize, choosePages, type RoadPage, type RoadRow } from './panelLayout';
 import { Road } from './Road';
@@ -35,9 +34,9 @@ export const RoadsPanel = memo(function RoadsPanel({ outcomes }: { outcomes: rea
 
   function renderRow({ roads, scale, hasCaptions }: RoadRow) {
     return (
-      <Columns key={roads[0]}>
+      <View key={roads[0]} style={styles.row}>
         {roads.map((road) => (
-          <View key={road}>
+          <View key={road} style={styles.road}>
             {hasCaptions && (
               <AppText variant="caption" color="secondaryText" allowFontScaling={false}>
                 {t(`roads.names.${road}`)}
@@ -46,7 +45,7 @@ export const RoadsPanel = memo(function RoadsPanel({ outcomes }: { outcomes: rea
             <Road road={road} outcomes={outcomes} maxCellSize={cellSize * scale} />
           </View>
         ))}
-      </Columns>
+      </View>
     );
   }
 
@@ -63,5 +62,7 @@ export const RoadsPanel = memo(function RoadsPanel({ outcomes }: { outcomes: rea
 const styles = StyleSheet.create({
   card: { flex: 1, gap: SPACING.small, padding: SPACING.small },
   roads: { flex: 1, justifyContent: 'space-evenly', gap: SPACING.small, overflow: 'hidden' },
+  row: { flexDirection: 'row', gap: SPACING.small },
+  road: { flex: 1 },
   unmeasured: { opacity: 0 },
 });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
@@ -14,6 +14,8 @@ export function Scoreboard({ outcomes, note }: { outcomes: readonly Outcome[]; n
   // Most cards finish no hand. Keeping the previous array then lets the tallies and roads skip rendering.
   const [shownOutcomes, setShownOutcomes] = useState(outcomes);
   if (!shallow(outcomes, shownOutcomes)) setShownOutcomes(outcomes);
+  // The roads render after the cards, so that further taps or a slider drag can interrupt them.
+  const roadOutcomes = useDeferredValue(shownOutcomes);
 
   return (
     <View style={styles.scoreboard}>
@@ -23,7 +25,7 @@ export function Scoreboard({ outcomes, note }: { outcomes: readonly Outcome[]; n
           {note}
         </AppText>
       </SpacedRow>
-      <RoadsPanel outcomes={shownOutcomes} />
+      <RoadsPanel outcomes={roadOutcomes} />
     </View>
   );
 }

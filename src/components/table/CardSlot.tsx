@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg from 'react-native-svg';
@@ -18,29 +18,32 @@ export interface DisplayedCard {
 
 const SLIDE_DISTANCE = 20;
 
-const DealtCard = memo(function DealtCard({ rank, suit }: DisplayedCard) {
-  const progress = useEntranceProgress(`${rank} ${suit}`);
+function SlideIn({ contentKey, children }: PropsWithChildren<{ contentKey: string }>) {
+  const progress = useEntranceProgress(contentKey);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateX: (1 - progress.get()) * SLIDE_DISTANCE }],
   }));
-  return (
-    <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>
-      <Svg width="100%" height="100%" viewBox={`0 0 ${CARD_WIDTH} ${CARD_HEIGHT}`}>
-        <CardFace rank={rank} suit={suit} />
-      </Svg>
-    </Animated.View>
-  );
-});
+  return <Animated.View style={[StyleSheet.absoluteFill, animatedStyle]}>{children}</Animated.View>;
+}
+
+interface CardSlotProps extends Partial<DisplayedCard> {
+  isNext?: boolean;
+  isAnimated?: boolean;
+}
 
 /** One of a side's three card positions: empty, waiting for the next card, or filled. */
-export function CardSlot({ card, isNext }: { card?: DisplayedCard; isNext: boolean }) {
+export const CardSlot = memo(function CardSlot({
+  rank,
+  suit,
+  isNext = false,
+  isAnimated = false,
+}: CardSlotProps) {
   const styles = useStyles();
-  return (
-    <View style={styles.slot}>
-      {card ? (
-        <DealtCard {...card} />
-      ) : (
+
+  if (rank === undefined || suit === undefined) {
+    return (
+      <View style={styles.slot}>
         <View style={[styles.outline, isNext && styles.nextOutline]}>
           {isNext && (
             <AppText variant="heading" color="onSurface" isFixed>
@@ -48,10 +51,21 @@ export function CardSlot({ card, isNext }: { card?: DisplayedCard; isNext: boole
             </AppText>
           )}
         </View>
-      )}
+      </View>
+    );
+  }
+
+  const card = (
+    <Svg width="100%" height="100%" viewBox={`0 0 ${CARD_WIDTH} ${CARD_HEIGHT}`}>
+      <CardFace rank={rank} suit={suit} />
+    </Svg>
+  );
+  return (
+    <View style={styles.slot}>
+      {isAnimated ? <SlideIn contentKey={`${rank} ${suit}`}>{card}</SlideIn> : card}
     </View>
   );
-}
+});
 
 const useStyles = createThemedStyles((colors) => ({
   slot: { flex: 1, aspectRatio: CARD_WIDTH / CARD_HEIGHT },

@@ -15,6 +15,8 @@ interface HandViewProps {
   earlierCards?: readonly Rank[];
   /** Highlights this side's next slot and hides the result, whatever the rules say. */
   questionSide?: Side;
+  /** Whether new cards slide in. */
+  isAnimated?: boolean;
 }
 
 /** Suits are decoration. The copies of a rank cycle through them, so a one-deck shoe never repeats a card. */
@@ -32,7 +34,7 @@ function assignSuits(hand: HandCards, earlierCards: readonly Rank[]): Record<Sid
 }
 
 /** Both sides' cards and totals, for use on a `Surface`. */
-export function HandView({ hand, earlierCards = [], questionSide }: HandViewProps) {
+export function HandView({ hand, earlierCards = [], questionSide, isAnimated = true }: HandViewProps) {
   const isCompact = useIsCompact();
   const cardsBySide = assignSuits(hand, earlierCards);
   const action = getNextAction(hand);
@@ -48,6 +50,7 @@ export function HandView({ hand, earlierCards = [], questionSide }: HandViewProp
           side={side}
           cards={cardsBySide[side]}
           isNext={side === nextSide}
+          isAnimated={isAnimated}
           outcome={outcome}
         />
       ))}

@@ -17,11 +17,12 @@ interface SideHandProps {
   side: Side;
   cards: DisplayedCard[];
   isNext: boolean;
+  isAnimated: boolean;
   /** Null until the hand is finished. */
   outcome: Outcome | null;
 }
 
-export function SideHand({ side, cards, isNext, outcome }: SideHandProps) {
+export function SideHand({ side, cards, isNext, isAnimated, outcome }: SideHandProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompact();
@@ -60,7 +61,12 @@ export function SideHand({ side, cards, isNext, outcome }: SideHandProps) {
       </View>
       <View style={styles.cards}>
         {SLOT_INDEXES.map((index) => (
-          <CardSlot key={index} card={cards[index]} isNext={isNext && index === cards.length} />
+          <CardSlot
+            key={index}
+            {...cards[index]}
+            isAnimated={isAnimated}
+            isNext={isNext && index === cards.length}
+          />
         ))}
       </View>
     </View>

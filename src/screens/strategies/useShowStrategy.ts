@@ -4,10 +4,7 @@ import { useRootNavigation } from '../hooks/useRootNavigation';
 export function useShowStrategy(): (strategyId: string) => void {
   const navigation = useRootNavigation();
   return (strategyId) => {
-    const routes = [
-      { name: 'StrategyLibrary' as const },
-      { name: 'StrategyDetail' as const, params: { strategyId } },
-    ];
-    navigation.navigate('Tabs', { screen: 'StrategiesTab', params: { state: { routes } } }, { pop: true });
+    const params = { screen: 'StrategyDetail', params: { strategyId }, initial: false } as const;
+    navigation.navigate('Tabs', { screen: 'StrategiesTab', params }, { pop: true });
   };
 }

@@ -21,7 +21,7 @@ export function CardValuesFigure() {
         {RANKS.map((rank) => (
           <View key={rank} style={styles.cell}>
             <View style={styles.card}>
-              <CardSlot card={{ rank, suit: SUITS[rank % SUITS.length] }} isNext={false} />
+              <CardSlot rank={rank} suit={SUITS[rank % SUITS.length]} />
             </View>
             <AppText variant="bodyBold" color="onSurface" align="center" isFixed>
               {getCardValue(rank)}

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/common/AppText';
-import { IconButton } from '../../../components/common/IconButton';
 import { StepSlider } from '../../../components/forms/StepSlider';
 import { Columns } from '../../../components/layout/Columns';
 import { ScreenFooter } from '../../../components/layout/Screen';
 import { useIsCompact } from '../../../components/layout/useIsCompact';
-import { RADII, SPACING } from '../../../styles/theme';
+import { SPACING } from '../../../styles/theme';
 import { SpeedSelector } from './PlaybackSelectors';
+import { TransportButtons } from './TransportButtons';
 import type { Playback } from './usePlayback';
 
 interface PlaybackControlsProps {
@@ -24,34 +24,15 @@ export function PlaybackControls({ playback, handNumber, handCount, children }: 
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const { stepIndex, lastStepIndex, isPlaying, seekToStep } = playback;
-  const stepButtonProps = { color: 'primaryText', fill: 'primaryTint' } as const;
 
   const buttons = (
-    <View style={[styles.buttons, isCompact && styles.compactButtons]}>
-      <IconButton
-        {...stepButtonProps}
-        icon="play-skip-back"
-        label={t('replay.stepBack')}
-        disabled={stepIndex === 0}
-        onPress={() => seekToStep(stepIndex - 1)}
-      />
-      <IconButton
-        icon={isPlaying ? 'pause' : 'play'}
-        label={t(isPlaying ? 'replay.pause' : 'replay.play')}
-        color="onFill"
-        fill="primary"
-        iconSize={26}
-        onPress={playback.togglePlayback}
-        style={[styles.playButton, !isCompact && styles.largePlayButton]}
-      />
-      <IconButton
-        {...stepButtonProps}
-        icon="play-skip-forward"
-        label={t('replay.stepForward')}
-        disabled={stepIndex === lastStepIndex}
-        onPress={() => seekToStep(stepIndex + 1)}
-      />
-    </View>
+    <TransportButtons
+      isAtStart={stepIndex === 0}
+      isAtEnd={stepIndex === lastStepIndex}
+      isPlaying={isPlaying}
+      onMove={playback.moveBySteps}
+      onToggle={playback.togglePlayback}
+    />
   );
 
   return (
@@ -88,8 +69,4 @@ const styles = StyleSheet.create({
   // The label has a set width, so that the slider does not move under the finger as the hand number grows.
   position: { minWidth: 124 },
   compactPosition: { width: 60 },
-  buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.extraLarge },
-  compactButtons: { gap: SPACING.tiny },
-  playButton: { borderRadius: RADII.full },
-  largePlayButton: { width: 58, height: 58 },
 });

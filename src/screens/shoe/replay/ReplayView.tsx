@@ -48,7 +48,7 @@ function CardReplay({ shoe, bets }: ReplayProps<CardShoe>) {
   return (
     <>
       <Surface shape="topPanel">
-        <HandView hand={hand} earlierCards={earlierCards} />
+        <HandView hand={hand} earlierCards={earlierCards} isAnimated={stepSize === 'card'} />
         <TablePrompt {...prompt} detail={describeReason(t, hand)} />
       </Surface>
       <Scoreboard

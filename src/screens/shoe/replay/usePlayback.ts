@@ -1,5 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -7,6 +7,10 @@ import { useRootNavigation } from '../../hooks/useRootNavigation';
 export const PLAYBACK_SPEEDS = [1, 2, 4];
 
 export type Playback = ReturnType<typeof usePlayback>;
+
+function findStepIndex(positions: readonly number[], position: number): number {
+  return positions.findIndex((candidate) => candidate >= position);
+}
 
 /**
  * Moves through `positions`, which ascend from 0, starting at the last. When `positions` changes, the current
@@ -17,7 +21,7 @@ export function usePlayback(positions: readonly number[]) {
   const lastStepIndex = positions.length - 1;
   const [state, setState] = useState({ position: positions[lastStepIndex], isPlaying: false });
   const [stepsPerSecond, setStepsPerSecond] = useState(PLAYBACK_SPEEDS[0]);
-  const stepIndex = positions.findIndex((position) => position >= state.position);
+  const stepIndex = findStepIndex(positions, state.position);
   const isPlaying = state.isPlaying && stepIndex < lastStepIndex;
 
   useEffect(() => {
@@ -47,9 +51,23 @@ export function usePlayback(positions: readonly number[]) {
     setState({ position: positions[index], isPlaying: false });
   }
 
-  function togglePlayback() {
-    setState({ position: stepIndex === lastStepIndex ? 0 : state.position, isPlaying: !isPlaying });
-  }
+  const moveBySteps = useCallback(
+    (stepCount: number) => {
+      setState(({ position }) => ({
+        position: positions[findStepIndex(positions, position) + stepCount] ?? position,
+        isPlaying: false,
+      }));
+    },
+    [positions],
+  );
+
+  const togglePlayback = useCallback(() => {
+    setState((current) =>
+      findStepIndex(positions, current.position) === positions.length - 1
+        ? { position: 0, isPlaying: true }
+        : { ...current, isPlaying: !current.isPlaying },
+    );
+  }, [positions]);
 
   return {
     position: positions[stepIndex],
@@ -59,6 +77,7 @@ export function usePlayback(positions: readonly number[]) {
     stepsPerSecond,
     setStepsPerSecond,
     seekToStep,
+    moveBySteps,
     togglePlayback,
   };
 }

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
@@ -9,7 +10,6 @@ import { ScreenScroll } from '../../../components/layout/ScreenContent';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { DEFAULT_RULES } from '../../../config/defaults';
 import { useStores } from '../../../context/AppContext';
-import { useStoredValue } from '../../../context/useStoredValue';
 import { getTemplateRules } from '../../../data/templates';
 import type { RootScreenProps } from '../../../navigation/types';
 import { createUniqueName } from '../../../utils/names';
@@ -38,7 +38,8 @@ export function StrategyEditorScreen({ navigation, route }: RootScreenProps<'Str
   const { strategyId, templateId } = route.params;
   const { t } = useTranslation();
   const { strategies } = useStores();
-  const library = useStoredValue(strategies).value;
+  // Only this screen can change the library while it is open, and its own save need not render the form again.
+  const [library] = useState(strategies.getState().value);
   const showStrategy = useShowStrategy();
 
   const original = library.filter((strategy) => !strategy.locked).find(({ id }) => id === strategyId);
