@@ -105,7 +105,7 @@ export function playShoe(
       if (outcome !== 'tie') {
         const isWin = outcome === side;
         account.balance += stake * (isWin ? bet.payout : -MONEY_SCALE);
-        advanceProgression(progression, isWin);
+        advanceProgression?.(progression, isWin);
       }
 
       if (flatTieStake > 0 && stake + flatTieStake <= availableUnits) {

@@ -15,8 +15,8 @@ export interface Progression {
 
 export interface Staking {
   initialState: Partial<Progression>;
-  /** Updates `progression` in place after a main bet that won or lost. */
-  advanceProgression: (progression: Progression, isWin: boolean) => void;
+  /** Updates `progression` in place after a main bet that won or lost. Flat staking has none. */
+  advanceProgression?: (progression: Progression, isWin: boolean) => void;
 }
 
 /** No balance covers a larger multiplier, so this limit changes no stake. It keeps the state finite. */
@@ -112,7 +112,7 @@ function createOscarsGrindStaking(): Staking {
 export function createStaking(rules: StrategyRules): Staking {
   switch (rules.stakingRule) {
     case 'flat':
-      return { initialState: {}, advanceProgression: () => {} };
+      return { initialState: {} };
     case 'martingale':
       return createDoublingStaking('loss');
     case 'reverse_martingale':

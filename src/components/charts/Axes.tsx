@@ -10,7 +10,7 @@ export type Scale = ScaleLinear<number, number>;
 /** The space that a chart leaves above its plot, and below it for the horizontal axis. */
 export const PLOT_MARGINS = { top: 8, bottom: 22 };
 
-const VERTICAL_TICK_COUNT = 3;
+const VERTICAL_TICK_COUNT = 4;
 const LABEL_GAP = 6;
 
 /** SVG text cannot be measured before it is drawn. This is the width of a digit in a tick label. */
@@ -25,9 +25,9 @@ function measureLabels(labels: string[]): number {
   return Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH;
 }
 
-/** Extends the domain of `scale` to round values, so that `VerticalAxis` has a tick at each end. */
+/** Extends the domain of `scale` slightly, so that a round value just outside the data still gets its tick. */
 export function roundVerticalScale(scale: Scale): Scale {
-  return scale.nice(VERTICAL_TICK_COUNT);
+  return scale.nice(4 * VERTICAL_TICK_COUNT);
 }
 
 /** Returns the width that the labels of a `VerticalAxis` need. */

@@ -7,7 +7,7 @@ import { formatNumber } from '../../utils/formatNumbers';
 import { SvgLabel } from '../art/SvgLabel';
 import { ChartCanvas } from './ChartCanvas';
 
-const HEIGHT = 62;
+const LABEL_HEIGHT = 18;
 const MAX_BAR_HEIGHT = 44;
 const MIN_BAR_HEIGHT = 4;
 const BAR_GAP = 6;
@@ -31,6 +31,7 @@ export function StakeBars({ stakes, slotCount, highlightIndex = Infinity }: Stak
   const largestStake = Math.max(...stakes);
   // Equal stakes are drawn at a quarter of the height, so that they do not look like the top of a progression.
   const fullHeightStake = Math.max(largestStake, 4 * Math.min(...stakes));
+  const height = LABEL_HEIGHT + (largestStake / fullHeightStake) * MAX_BAR_HEIGHT;
 
   function renderBars(width: number) {
     const slotWidth = (width + BAR_GAP) / slotCount;
@@ -46,7 +47,7 @@ export function StakeBars({ stakes, slotCount, highlightIndex = Infinity }: Stak
         <Fragment key={index}>
           <Rect
             x={index * slotWidth}
-            y={HEIGHT - barHeight}
+            y={height - barHeight}
             width={barWidth}
             height={barHeight}
             rx={3}
@@ -54,7 +55,7 @@ export function StakeBars({ stakes, slotCount, highlightIndex = Infinity }: Stak
           />
           <SvgLabel
             x={index * slotWidth + barWidth / 2}
-            y={HEIGHT - barHeight - 9}
+            y={height - barHeight - LABEL_HEIGHT / 2}
             size={labelSize}
             weight={700}
             color="text"
@@ -67,5 +68,5 @@ export function StakeBars({ stakes, slotCount, highlightIndex = Infinity }: Stak
   }
 
   const summary = t('charts.stakes', { stakes: stakes.map(formatNumber).join('; ') });
-  return <ChartCanvas height={HEIGHT} summary={summary} renderChart={renderBars} />;
+  return <ChartCanvas height={height} summary={summary} renderChart={renderBars} />;
 }

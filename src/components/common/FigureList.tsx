@@ -40,6 +40,6 @@ const useStyles = createThemedStyles((colors) => ({
   list: { gap: SPACING.small },
   row: { flexDirection: 'row', gap: SPACING.medium },
   divided: { paddingTop: SPACING.small, borderTopWidth: 1, borderTopColor: colors.border },
-  label: { maxWidth: '58%' },
+  label: { maxWidth: '62%' },
   value: { flex: 1 },
 }));

@@ -47,7 +47,7 @@ export function SideHand({ side, cards, isNext, isAnimated, outcome }: SideHandP
           </AppText>
         </View>
         <AppText
-          variant={isCompact ? 'smallBold' : 'bodyBold'}
+          variant={isCompact ? 'label' : 'bodyBold'}
           color="onSurface"
           isFixed
           numberOfLines={1}
@@ -76,7 +76,7 @@ export function SideHand({ side, cards, isNext, isAnimated, outcome }: SideHandP
 const useStyles = createThemedStyles((colors) => ({
   hand: { flex: 1, maxWidth: 220, gap: SPACING.small },
   compactHand: { maxWidth: 138, gap: SPACING.tiny },
-  titleRow: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 6 },
+  titleRow: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 5 },
   total: {
     width: 28,
     height: 28,
