@@ -5,7 +5,9 @@ import { PreviewApp } from './PreviewApp';
 /** Requests for the preview's own page, bundles and fonts. */
 const STATIC_RESOURCE_TYPES = ['document', 'script', 'font', 'other'];
 
-/** Provides `app`. Every test that uses it fails on an uncaught error or on any network request by the app. */
+/**
+ * Provides `app`. Every test that uses it fails on an uncaught error or on any network request by the app.
+ */
 export const test = base.extend<{ app: PreviewApp }>({
   app: async ({ page, context, baseURL, locale }, provideFixture) => {
     const networkRequests: string[] = [];

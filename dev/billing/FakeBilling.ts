@@ -49,7 +49,9 @@ export class FakeBilling implements BillingService {
     this.options = { ...this.options, ...changes };
   }
 
-  /** Replaces the store's purchase with a monthly one made a month ago. Null `expiresInHours` gives no expiry. */
+  /**
+   * Replaces the store's purchase with a monthly one made a month ago. Null `expiresInHours` gives no expiry.
+   */
   async setStatus(
     status: EntitlementStatus,
     expiresInHours: number | null = PLAN_DETAILS.monthly.periodHours,

@@ -55,7 +55,9 @@ export function getShoeName(t: TFunction, number: number): string {
   return t('shoe.defaultName', { number });
 }
 
-/** Shoes 1 to 3 are in progress, in manual, random and results mode. Shoe 4 and one of 103 hands have ended. */
+/**
+ * Shoes 1 to 3 are in progress, in manual, random and results mode. Shoe 4 and one of 103 hands have ended.
+ */
 export function buildShoes(t: TFunction) {
   const letters = ['a', 'b']
     .map((seed) => encodeOutcomes(listOutcomes(buildRandomShoe(seed))))

@@ -19,7 +19,9 @@ function buildStaircase(multipliers: number[]): StakingStep[] {
   }));
 }
 
-/** Each level has two steps: its multiplier, then double that after a win. Any loss goes to the next level. */
+/**
+ * Each level has two steps: its multiplier, then double that after a win. Any loss goes to the next level.
+ */
 function buildTwinParlay(levels: number[]): StakingStep[] {
   return levels.flatMap((multiplier, levelIndex) => {
     const nextIndexOnLoss = 2 * ((levelIndex + 1) % levels.length);

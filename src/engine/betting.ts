@@ -30,7 +30,10 @@ export interface Account {
   expectedLoss: number;
 }
 
-/** Is called after each hand is settled on the account. Stakes are in whole units, and 0 for a bet that was not placed. */
+/**
+ * Is called after each hand is settled on the account. Stakes are in whole units, and 0 for a bet that was
+ * not placed.
+ */
 type HandListener = (outcome: Outcome, side: Side | null, stake: number, tieStake: number) => void;
 
 export function createBettingTerms(

@@ -26,7 +26,9 @@ interface ReplayInput {
   checkpoints: readonly Checkpoint[];
 }
 
-/** Returns the bet on each hand of shoe `shoeIndex`. The list is shorter than the shoe when a stop applied. */
+/**
+ * Returns the bet on each hand of shoe `shoeIndex`. The list is shorter than the shoe when a stop applied.
+ */
 export function replayBets(
   { rules, settings, source, checkpoints }: ReplayInput,
   shoeIndex: number,

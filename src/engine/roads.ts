@@ -28,7 +28,9 @@ interface DerivedRoadCell extends RoadPosition {
   color: MarkColor;
 }
 
-/** Returns the position of each mark. Equal neighbouring marks form a streak, which turns right when blocked. */
+/**
+ * Returns the position of each mark. Equal neighbouring marks form a streak, which turns right when blocked.
+ */
 function layOutMarks(marks: readonly string[]): RoadPosition[] {
   const takenCells = new Set<number>();
   function isFree(column: number, row: number): boolean {

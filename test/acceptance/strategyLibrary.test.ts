@@ -56,5 +56,5 @@ it('reaches a first report in four taps from the empty library', async () => {
 
   await pressButtons('Martingale', 'Save', 'Simulate', 'Run');
 
-  expect(screen.getByText(/^Bankrupt in shoe/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Net result: /)).toBeOnTheScreen();
 });

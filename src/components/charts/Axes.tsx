@@ -25,7 +25,9 @@ function measureLabels(labels: string[]): number {
   return Math.max(...labels.map((label) => label.length)) * CHARACTER_WIDTH;
 }
 
-/** Extends the domain of `scale` slightly, so that a round value just outside the data still gets its tick. */
+/**
+ * Extends the domain of `scale` slightly, so that a round value just outside the data still gets its tick.
+ */
 export function roundVerticalScale(scale: Scale): Scale {
   return scale.nice(4 * VERTICAL_TICK_COUNT);
 }

@@ -29,7 +29,8 @@ export function StakeBars({ stakes, slotCount, highlightIndex = Infinity }: Stak
   const { t } = useTranslation();
   const { colors } = useTheme();
   const largestStake = Math.max(...stakes);
-  // Equal stakes are drawn at a quarter of the height, so that they do not look like the top of a progression.
+  // Equal stakes are drawn at a quarter of the height, so that they do not look like the top of a
+  // progression.
   const fullHeightStake = Math.max(largestStake, 4 * Math.min(...stakes));
   const height = LABEL_HEIGHT + (largestStake / fullHeightStake) * MAX_BAR_HEIGHT;
 

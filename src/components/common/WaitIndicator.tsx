@@ -13,7 +13,8 @@ export function WaitIndicator({ label, onCancel }: { label: string; onCancel: ()
   const { colors } = useTheme();
   useAnnouncement(label);
 
-  // Cancel sits above the label, so the second tap of a double tap on the footer's button does not land on it.
+  // Cancel sits above the label, so the second tap of a double tap on the footer's button does not land on
+  // it.
   return (
     <>
       <Button variant="outline" label={t('common.cancel')} onPress={onCancel} />

@@ -62,7 +62,8 @@ export function TextField({
           placeholderTextColor={colors.secondaryText}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}
-          // Text follows the label's font, because changing it while the user types would end Pinyin composition.
+          // Text follows the label's font, because changing it while the user types would end Pinyin
+          // composition.
           style={[
             styles.input,
             getFontStyle(isNumberEntered ? 700 : 500, isNumberEntered ? '' : label),

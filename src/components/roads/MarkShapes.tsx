@@ -101,7 +101,9 @@ function BeadLetters({ marks }: { marks: Mark[] }) {
   });
 }
 
-/** The SVG elements of `marks`. Each colour is one path, because on a phone every element is a native view. */
+/**
+ * The SVG elements of `marks`. Each colour is one path, because on a phone every element is a native view.
+ */
 export function MarkShapes({ road, marks }: { road: RoadName; marks: Mark[] }) {
   const { colors } = useTheme();
   const tiedMarks = road === 'big' ? marks.filter(({ tieCount }) => tieCount > 0) : [];

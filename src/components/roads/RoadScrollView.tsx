@@ -29,7 +29,8 @@ export function RoadScrollView({ road, marks, visibleColumnCount, cellSize }: Ro
   const newestMark = marks.at(-1);
   const columnCount = Math.max(visibleColumnCount, ...marks.map(countColumnsThrough));
 
-  // An older dragon tail can reach past the newest mark, so the target is that mark and not the content's end.
+  // An older dragon tail can reach past the newest mark, so the target is that mark and not the content's
+  // end.
   const scrollOffset = newestMark
     ? Math.max(countColumnsThrough(newestMark) - visibleColumnCount, 0) * cellSize
     : 0;

@@ -7,7 +7,9 @@ import { buildMarks } from './roadMarks';
 const COLUMN_COUNT = 9;
 const CELL_SIZE = 9;
 
-/** The first columns of a shoe's big road, with the big eye's thicker rings so that they show at this size. */
+/**
+ * The first columns of a shoe's big road, with the big eye's thicker rings so that they show at this size.
+ */
 export function RoadThumbnail({ outcomes }: { outcomes: readonly Outcome[] }) {
   const marks = buildMarks('big', outcomes).filter(({ column }) => column < COLUMN_COUNT);
   return (

@@ -52,6 +52,7 @@ export function RankKeypad({ availableRanks, onPressRank, lastKey }: RankKeypadP
 
 const styles = StyleSheet.create({
   keypad: { gap: SPACING.small },
-  // The keypad extends into the footer's padding, so that seven keys are 44 points wide on a 320-point screen.
+  // The keypad extends into the footer's padding, so that seven keys are 44 points wide on a 320-point
+  // screen.
   compactKeypad: { marginHorizontal: -7, marginVertical: -SPACING.tiny },
 });

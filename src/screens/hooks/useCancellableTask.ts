@@ -1,6 +1,9 @@
 import { useEffect, useState } from 'react';
 
-/** Runs one slow task at a time. Cancelling, or leaving the screen, ends the wait and aborts the task's signal. */
+/**
+ * Runs one slow task at a time. Cancelling, or leaving the screen, ends the wait and aborts the task's
+ * signal.
+ */
 export function useCancellableTask() {
   const [controller, setController] = useState<AbortController | null>(null);
 

@@ -10,7 +10,9 @@ export function getRunRoute({ id, strategyNames }: Run) {
     : ({ name: 'Report', params: { runId: id, strategyIndex: 0 } } as const);
 }
 
-/** Returns a function that opens a finished run's report, or announces it when the user has left the screen. */
+/**
+ * Returns a function that opens a finished run's report, or announces it when the user has left the screen.
+ */
 export function useShowFinishedRun(): (run: Run) => void {
   const { t } = useTranslation();
   const navigation = useRootNavigation();

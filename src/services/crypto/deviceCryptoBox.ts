@@ -10,7 +10,10 @@ import { type CryptoBox, IV_LENGTH, SALT_LENGTH } from './CryptoBox';
 const ITERATION_COUNT = 100_000;
 const KEY_LENGTH = 32;
 
-/** The derivation yields to the event loop at this interval. At the default 10 ms, the timer waits add seconds. */
+/**
+ * The derivation yields to the event loop at this interval. At the default 10 ms, the timer waits add
+ * seconds.
+ */
 const YIELD_INTERVAL_MS = 50;
 
 function deriveKey(passphrase: string, salt: Uint8Array): Promise<Uint8Array> {

@@ -5,7 +5,8 @@ import { Platform } from 'react-native';
 
 import { deviceFileService } from './deviceFileService';
 
-// expo-file-system runs on its own in-memory mock. The two system sheets are replaced by their documented results.
+// expo-file-system runs on its own in-memory mock. The two system sheets are replaced by their documented
+// results.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 

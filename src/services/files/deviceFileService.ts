@@ -73,7 +73,8 @@ export const deviceFileService: FileService = {
     } catch {
       return 'failed';
     } finally {
-      // An Android app can read the file after the sheet closes, so there it stays until the next share or launch.
+      // An Android app can read the file after the sheet closes, so there it stays until the next share or
+      // launch.
       if (Platform.OS === 'ios') removeCacheDirectory(SHARE_DIRECTORY_NAME);
     }
   },

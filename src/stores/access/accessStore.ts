@@ -53,9 +53,9 @@ export function createAccessStore({ billing, clock }: Services) {
     await trial.saveValue({ firstLaunchAt: now, noticeAcceptedAt: now, trialEndsAt });
   }
 
-  async function endTrialStartedAfter(purchasedAt: number): Promise<void> {
+  async function endTrial(): Promise<void> {
     const currentTrial = await trial.loadValue();
-    if (currentTrial === null || purchasedAt >= currentTrial.firstLaunchAt) return;
+    if (currentTrial === null) return;
     await trial.applyValue({
       ...currentTrial,
       trialEndsAt: Math.min(currentTrial.trialEndsAt, clock.getTime()),
@@ -68,7 +68,7 @@ export function createAccessStore({ billing, clock }: Services) {
     // A purchase that is already expired when the app first learns of it was made before this installation.
     const revealsPastPurchase = response.status === 'expired' && !hasPurchased(await entitlement.loadValue());
     await applyResponse(response, sequenceNumber);
-    if (revealsPastPurchase) await endTrialStartedAfter(-Infinity);
+    if (revealsPastPurchase) await endTrial();
   }
 
   function refreshInBackground(): void {
@@ -92,7 +92,8 @@ export function createAccessStore({ billing, clock }: Services) {
     const currentPurchase = oldestFirst.filter(grantsAccess).pop();
     if (currentPurchase) await applyResponse(currentPurchase, ++latestSequenceNumber);
     else await applyResponse(oldestFirst[oldestFirst.length - 1], sequenceNumber);
-    await endTrialStartedAfter(oldestFirst[0].purchasedAt);
+    const currentTrial = await trial.loadValue();
+    if (currentTrial && oldestFirst[0].purchasedAt < currentTrial.firstLaunchAt) await endTrial();
     return currentPurchase ? 'restored' : 'only_expired';
   }
 

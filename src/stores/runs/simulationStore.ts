@@ -21,7 +21,9 @@ interface SimulationState {
   latestRunId: string | null;
 }
 
-/** Runs one simulation at a time. A stored run with status running that is not the active one was interrupted. */
+/**
+ * Runs one simulation at a time. A stored run with status running that is not the active one was interrupted.
+ */
 export function createSimulationStore(services: Services, runs: RunStore) {
   const store = createStore<SimulationState>(() => ({ activeRun: null, latestRunId: null }));
   let abortController = new AbortController();

@@ -38,7 +38,8 @@ export function StrategyEditorScreen({ navigation, route }: RootScreenProps<'Str
   const { strategyId, templateId } = route.params;
   const { t } = useTranslation();
   const { strategies } = useStores();
-  // Only this screen can change the library while it is open, and its own save need not render the form again.
+  // Only this screen can change the library while it is open, and its own save need not render the form
+  // again.
   const [library] = useState(strategies.getState().value);
   const showStrategy = useShowStrategy();
 

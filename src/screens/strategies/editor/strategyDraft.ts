@@ -26,7 +26,9 @@ import {
   strategyContentSchema,
 } from '../../../utils/strategySchema';
 
-/** The editor's fields as typed. It keeps the fields of rules that are not chosen, in case the user returns. */
+/**
+ * The editor's fields as typed. It keeps the fields of rules that are not chosen, in case the user returns.
+ */
 export interface StrategyDraft {
   name: string;
   notes: string;

@@ -42,7 +42,9 @@ const fieldsSchema = z
     }
   });
 
-/** For a backtest, `recordedShoes` decide the shoe count and deck count, and the hidden fields are ignored. */
+/**
+ * For a backtest, `recordedShoes` decide the shoe count and deck count, and the hidden fields are ignored.
+ */
 export function createSetupSchema(
   recordedShoes: readonly { deckCount: number }[] | null,
 ): z.ZodType<SimulationOptions, SetupDraft> {

@@ -34,7 +34,8 @@ export function useStartRun(initialSeed: string | null) {
 
     Keyboard.dismiss();
     if (failedRun) await runs.deleteItem(failedRun.id);
-    // Only a seed that the user typed is remembered. One that "Run again" filled in would repeat in every run.
+    // Only a seed that the user typed is remembered. One that "Run again" filled in would repeat in every
+    // run.
     const remembered = simulationOptions.getState().value;
     const randomOptions = { shoeCount, seed: seed === initialSeed ? remembered.seed : seed };
     await simulationOptions.saveValue({ ...(recordedShoes ? remembered : randomOptions), ...settings });
