@@ -9,10 +9,13 @@ const OUTPUT_DIRECTORY = 'screenshots';
 /** Covers the toast and dialog transitions, which do not follow reduced motion. */
 const TRANSITION_MS = 500;
 
+const SMALL_VIEWPORT = { width: 320, height: 568 };
+
 const VARIANTS = [
   { name: 'light-en', options: LIGHT_ENGLISH, isDenseOnly: false },
   { name: 'dark-zh', options: DARK_CHINESE, isDenseOnly: false },
-  { name: 'small', options: { ...LIGHT_ENGLISH, viewport: { width: 320, height: 568 } }, isDenseOnly: true },
+  { name: 'small-light-en', options: { ...LIGHT_ENGLISH, viewport: SMALL_VIEWPORT }, isDenseOnly: false },
+  { name: 'small-dark-zh', options: { ...DARK_CHINESE, viewport: SMALL_VIEWPORT }, isDenseOnly: false },
   {
     name: 'tablet',
     options: { ...LIGHT_ENGLISH, viewport: { width: 820, height: 1180 } },

@@ -5,7 +5,7 @@ import type { LaunchOptions, PreviewApp } from '../PreviewApp';
 
 /** One state of one screen, and how to reach it from launch. */
 export interface Scene extends Omit<LaunchOptions, 'entries'> {
-  /** A dense scene is also captured on a small phone and on a tablet. */
+  /** A dense scene is also captured on a tablet. */
   isDense?: boolean;
   buildEntries?: (t: TFunction) => StorageEntry[];
   steps: Step[];
