@@ -38,6 +38,11 @@ const MISSING_ON_HERMES = [
   { object: 'Intl', property: 'RelativeTimeFormat' },
 ].map((restriction) => ({ ...restriction, message: 'Hermes does not implement it.' }));
 
+const MUTABLE_FORM_MEMBERS = ['formState', 'getValues', 'getFieldState', 'watch'].map((property) => ({
+  property,
+  message: 'React Compiler caches this read. Use useWatch, useController or useFormState.',
+}));
+
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', 'android', 'ios'] },
   expoConfig,
@@ -73,7 +78,7 @@ module.exports = defineConfig([
         'document',
         '__DEV__',
       ],
-      'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
+      'no-restricted-properties': ['error', ...MISSING_ON_HERMES, ...MUTABLE_FORM_MEMBERS],
       'no-restricted-syntax': [
         'error',
         {

@@ -1,4 +1,4 @@
-const { name, slug, version, orientation, userInterfaceStyle } = require('../app.json').expo;
+const { name, slug, version, orientation, userInterfaceStyle, experiments } = require('../app.json').expo;
 
 module.exports = {
   name,
@@ -6,5 +6,6 @@ module.exports = {
   version,
   orientation,
   userInterfaceStyle,
+  experiments,
   web: { favicon: require.resolve('../assets/favicon.png') },
 };

@@ -1,5 +1,4 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,7 +27,7 @@ export function TabNavigator() {
   const insets = useSafeAreaInsets();
 
   // The tab bar already clears the home indicator, so the screens above it have no bottom inset.
-  const screenInsets = useMemo(() => ({ ...insets, bottom: 0 }), [insets]);
+  const screenInsets = { ...insets, bottom: 0 };
 
   return (
     <Tab.Navigator

@@ -1,10 +1,26 @@
 import { createContext, type PropsWithChildren } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 
-export const SchemeContext = createContext<'light' | 'dark'>('light');
+import { type Colors, COLORS_BY_SCHEME } from './theme';
 
-/** Follows the system theme with one subscription for the whole app. */
+export interface Theme {
+  scheme: 'light' | 'dark';
+  colors: Colors;
+  /** The system text scale. */
+  fontScale: number;
+}
+
+export const ThemeContext = createContext<Theme>({
+  scheme: 'light',
+  colors: COLORS_BY_SCHEME.light,
+  fontScale: 1,
+});
+
+/** Follows the system theme and text size with one subscription for the whole app. */
 export function ThemeProvider({ children }: PropsWithChildren) {
   const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
-  return <SchemeContext value={scheme}>{children}</SchemeContext>;
+  const { fontScale } = useWindowDimensions();
+  return (
+    <ThemeContext value={{ scheme, colors: COLORS_BY_SCHEME[scheme], fontScale }}>{children}</ThemeContext>
+  );
 }

@@ -2,11 +2,10 @@ import { useContext } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type Colors, COLORS_BY_SCHEME } from './theme';
-import { SchemeContext } from './ThemeProvider';
+import { type Theme, ThemeContext } from './ThemeProvider';
 
-export function useTheme(): { scheme: 'light' | 'dark'; colors: Colors } {
-  const scheme = useContext(SchemeContext);
-  return { scheme, colors: COLORS_BY_SCHEME[scheme] };
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
 }
 
 /** Builds a style sheet once for each theme, and returns a hook that selects the current one. */

@@ -1,4 +1,4 @@
-import { memo, useId } from 'react';
+import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 
@@ -8,7 +8,7 @@ import { SUIT_PATHS } from './suits';
 const TILE_SIZE = 112;
 
 /** Fills its parent with tone-on-tone suits. */
-export const SuitPattern = memo(function SuitPattern() {
+export function SuitPattern() {
   const { colors } = useTheme();
   const patternId = useId();
   const fill = colors.surfacePattern;
@@ -27,4 +27,4 @@ export const SuitPattern = memo(function SuitPattern() {
       </Svg>
     </View>
   );
-});
+}

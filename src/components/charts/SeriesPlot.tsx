@@ -1,5 +1,4 @@
 import { area, line } from 'd3-shape';
-import { memo } from 'react';
 import { Path } from 'react-native-svg';
 
 import { useTheme } from '../../styles/useTheme';
@@ -13,7 +12,7 @@ interface SeriesPlotProps extends SeriesScales {
 }
 
 /** The SVG elements of one or more bankroll lines, with their axes and the dashed expected line. */
-export const SeriesPlot = memo(function SeriesPlot({ lines, expectedLine, xScale, yScale }: SeriesPlotProps) {
+export function SeriesPlot({ lines, expectedLine, xScale, yScale }: SeriesPlotProps) {
   const { colors } = useTheme();
   const [left, right] = xScale.range();
   const baseline = yScale(Math.max(yScale.domain()[0], 0));
@@ -49,4 +48,4 @@ export const SeriesPlot = memo(function SeriesPlot({ lines, expectedLine, xScale
       />
     </>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { PixelRatio, Text, type TextProps } from 'react-native';
+import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../styles/theme';
 import {
@@ -30,12 +30,12 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps) {
-  const { colors } = useTheme();
+  const { colors, fontScale } = useTheme();
   const { weight, fontSize, lineHeight } = TEXT_VARIANTS[variant];
   const text = String(children);
 
   // Fixed text is scaled here, because on Android maxFontSizeMultiplier does not limit the line height.
-  const scale = isFixed ? Math.min(PixelRatio.getFontScale(), FIXED_LAYOUT_TEXT_SCALE) : 1;
+  const scale = isFixed ? Math.min(fontScale, FIXED_LAYOUT_TEXT_SCALE) : 1;
   // Fitting shrinks the font but not a set line height, and would then shrink it without end.
   const metrics = {
     fontSize: fontSize * scale,

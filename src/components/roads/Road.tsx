@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -21,7 +20,7 @@ interface RoadProps {
 export function Road({ road, outcomes, maxCellSize }: RoadProps) {
   const { t } = useTranslation();
   const { width, onLayout } = useMeasuredSize();
-  const markNames = useMemo(() => t('roads.marks', { returnObjects: true }), [t]);
+  const markNames = t('roads.marks', { returnObjects: true });
 
   const marks = buildMarks(road, outcomes);
   // One point of tolerance keeps a rounded layout width from adding a column.

@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,14 +16,14 @@ interface PageSelectorProps extends ValueProps<RoadPage['name']> {
   pages: RoadPage[];
 }
 
-const PageSelector = memo(function PageSelector({ pages, ...valueProps }: PageSelectorProps) {
+function PageSelector({ pages, ...valueProps }: PageSelectorProps) {
   const { t } = useTranslation();
   const options = pages.map(({ name }) => ({ value: name, label: t(`roads.pages.${name}`) }));
   return <SegmentedControl label={t('roads.title')} options={options} {...valueProps} />;
-});
+}
 
 /** All five roads, sized to fill the height that the screen leaves. */
-export const RoadsPanel = memo(function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
+export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
   const { t } = useTranslation();
   const { width, height, onLayout } = useMeasuredSize();
   const [pageName, setPageName] = useState<RoadPage['name']>('main');
@@ -57,7 +57,7 @@ export const RoadsPanel = memo(function RoadsPanel({ outcomes }: { outcomes: rea
       </View>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   card: { flex: 1, gap: SPACING.small, padding: SPACING.small },

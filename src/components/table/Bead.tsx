@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +7,7 @@ import { useTheme } from '../../styles/useTheme';
 import { AppText } from '../common/AppText';
 
 /** An outcome as a coloured disc with its letter. */
-export const Bead = memo(function Bead({ outcome, size = 22 }: { outcome: Outcome; size?: number }) {
+export function Bead({ outcome, size = 22 }: { outcome: Outcome; size?: number }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   return (
@@ -23,7 +22,7 @@ export const Bead = memo(function Bead({ outcome, size = 22 }: { outcome: Outcom
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   bead: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.full },

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,13 +7,7 @@ import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Bead } from './Bead';
 
-export const Tallies = memo(function Tallies({
-  outcomes,
-  isSmall = false,
-}: {
-  outcomes: readonly Outcome[];
-  isSmall?: boolean;
-}) {
+export function Tallies({ outcomes, isSmall = false }: { outcomes: readonly Outcome[]; isSmall?: boolean }) {
   const { t } = useTranslation();
   const counts = countOutcomes(outcomes);
   return (
@@ -34,7 +27,7 @@ export const Tallies = memo(function Tallies({
       ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.medium },

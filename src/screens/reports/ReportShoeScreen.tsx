@@ -1,4 +1,3 @@
-import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/layout/Screen';
@@ -16,10 +15,7 @@ export function ReportShoeScreen({ navigation, route }: RootScreenProps<'ReportS
   const { t } = useTranslation();
   const run = useStoredItem(useStores().runs, runId);
   const { detail, fallback } = useRunDetail(runId);
-  const replay = useMemo(
-    () => detail && replayRunShoe(detail, strategyIndex, shoeIndex),
-    [detail, strategyIndex, shoeIndex],
-  );
+  const replay = detail && replayRunShoe(detail, strategyIndex, shoeIndex);
 
   if (!run) return null;
   return (

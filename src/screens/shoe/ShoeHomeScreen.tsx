@@ -14,15 +14,15 @@ import { useNewShoe } from './useNewShoe';
 
 export function ShoeHomeScreen() {
   const { t } = useTranslation();
-  const storedShoes = useStoredValue(useStores().shoes);
+  const { value: storedShoes, loadState, retryLoad } = useStoredValue(useStores().shoes);
   // This screen stays mounted under the table, where rendering the list for each card would slow the keys.
-  const shoes = useValueWhileFocused(storedShoes.value);
+  const shoes = useValueWhileFocused(storedShoes);
   const { requestNewShoe, limitDialog } = useNewShoe(shoes);
 
   return (
     <Screen>
       <ScreenHeader title={t('shoe.homeTitle')} />
-      <LoadBoundary sources={[storedShoes]}>
+      <LoadBoundary sources={[{ loadState, retryLoad }]}>
         {shoes.length === 0 ? (
           <ScreenScroll>
             <EmptyState

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { FadeUp } from '../../components/common/FadeUp';
@@ -17,7 +16,7 @@ function groupByStatus(shoes: Shoe[]): ListItem[] {
   });
 }
 
-export const ShoeList = memo(function ShoeList({ shoes }: { shoes: Shoe[] }) {
+export function ShoeList({ shoes }: { shoes: Shoe[] }) {
   const { t } = useTranslation();
 
   function renderItem({ item, index }: { item: ListItem; index: number }) {
@@ -36,4 +35,4 @@ export const ShoeList = memo(function ShoeList({ shoes }: { shoes: Shoe[] }) {
       renderItem={renderItem}
     />
   );
-});
+}

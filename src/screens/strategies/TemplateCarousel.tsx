@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -28,7 +27,7 @@ function calculateBarHeights(rules: StrategyRules): number[] {
   return stakes.map((stake) => (stake / largestStake) * ART_HEIGHT);
 }
 
-const TemplateArt = memo(function TemplateArt({ templateId }: { templateId: TemplateId }) {
+function TemplateArt({ templateId }: { templateId: TemplateId }) {
   const styles = useStyles();
   const rules = getTemplateRules(templateId);
   return (
@@ -42,7 +41,7 @@ const TemplateArt = memo(function TemplateArt({ templateId }: { templateId: Temp
           ))}
     </View>
   );
-});
+}
 
 export function TemplateCarousel({ onSelect }: { onSelect: (templateId: TemplateId) => void }) {
   const { t } = useTranslation();

@@ -33,11 +33,12 @@ export function useDrillRound(progress: DrillProgress) {
 
   function submitAnswer(answer: Answer) {
     const question = round.questions[round.questionIndex];
+    const caseId = getCaseId(question.ruleCase);
     const result = answer === getCorrectAnswer(question) ? 'correct' : 'missed';
     playLightHaptic();
     setRound({ ...round, answers: [...round.answers, answer] });
     drillProgress
-      .applyValue({ ...progress, [getCaseId(question.ruleCase)]: result })
+      .applyValue({ ...progress, [caseId]: result })
       .catch((error: unknown) => showFailure(t, error));
   }
 

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +26,7 @@ export function ShoeResultList({ report: { bankroll, shoeNets }, header, onOpenS
   const { t } = useTranslation();
   const styles = useStyles();
   const [order, setOrder] = useState<ShoeOrder>('dealt');
-  const rows = useMemo(() => listShoeRows(bankroll, shoeNets, order), [bankroll, shoeNets, order]);
+  const rows = listShoeRows(bankroll, shoeNets, order);
 
   function renderRow({ item: row, index }: { item: ShoeRow; index: number }) {
     const cells = {

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { buildOptions, type ValueProps } from '../../../components/forms/Option';
@@ -8,14 +7,14 @@ import { PLAYBACK_SPEEDS } from './usePlayback';
 const STEP_SIZES = ['hand', 'card'] as const;
 export type StepSize = (typeof STEP_SIZES)[number];
 
-export const StepSizeSelector = memo(function StepSizeSelector(props: ValueProps<StepSize>) {
+export function StepSizeSelector(props: ValueProps<StepSize>) {
   const { t } = useTranslation();
   const options = buildOptions(STEP_SIZES, (size) => t(`replay.stepSizes.${size}`));
   return <SegmentedControl label={t('replay.stepSize')} options={options} {...props} />;
-});
+}
 
-export const SpeedSelector = memo(function SpeedSelector(props: ValueProps<number>) {
+export function SpeedSelector(props: ValueProps<number>) {
   const { t } = useTranslation();
   const options = buildOptions(PLAYBACK_SPEEDS, (speed) => `${speed}×`);
   return <SegmentedControl label={t('replay.speed')} options={options} {...props} />;
-});
+}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Surface } from '../../../components/layout/Surface';
@@ -35,8 +35,8 @@ function listPositionsUpTo(lastPosition: number): number[] {
 function CardReplay({ shoe, bets }: ReplayProps<CardShoe>) {
   const { t } = useTranslation();
   const [stepSize, setStepSize] = useState<StepSize>('hand');
-  const boundaries = useMemo(() => listHandBoundaries(shoe.cards), [shoe.cards]);
-  const cardPositions = useMemo(() => listPositionsUpTo(shoe.cards.length), [shoe.cards]);
+  const boundaries = listHandBoundaries(shoe.cards);
+  const cardPositions = listPositionsUpTo(shoe.cards.length);
   const playback = usePlayback(stepSize === 'hand' ? boundaries : cardPositions);
 
   const cards = shoe.cards.slice(0, playback.position);
@@ -65,7 +65,7 @@ function CardReplay({ shoe, bets }: ReplayProps<CardShoe>) {
 /** A position is the number of results. */
 function ResultReplay({ shoe, bets }: ReplayProps<ResultShoe>) {
   const { t } = useTranslation();
-  const positions = useMemo(() => listPositionsUpTo(shoe.outcomes.length), [shoe.outcomes]);
+  const positions = listPositionsUpTo(shoe.outcomes.length);
   const playback = usePlayback(positions);
 
   const outcomes = shoe.outcomes.slice(0, playback.position);

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -14,13 +13,7 @@ interface TransportButtonsProps {
   onToggle: () => void;
 }
 
-export const TransportButtons = memo(function TransportButtons({
-  isAtStart,
-  isAtEnd,
-  isPlaying,
-  onMove,
-  onToggle,
-}: TransportButtonsProps) {
+export function TransportButtons({ isAtStart, isAtEnd, isPlaying, onMove, onToggle }: TransportButtonsProps) {
   const { t } = useTranslation();
   const isCompact = useIsCompact();
   const stepButtonProps = { color: 'primaryText', fill: 'primaryTint' } as const;
@@ -52,7 +45,7 @@ export const TransportButtons = memo(function TransportButtons({
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACING.extraLarge },

@@ -1,5 +1,5 @@
 import { millisecondsInSecond } from 'date-fns/constants';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -51,23 +51,20 @@ export function usePlayback(positions: readonly number[]) {
     setState({ position: positions[index], isPlaying: false });
   }
 
-  const moveBySteps = useCallback(
-    (stepCount: number) => {
-      setState(({ position }) => ({
-        position: positions[findStepIndex(positions, position) + stepCount] ?? position,
-        isPlaying: false,
-      }));
-    },
-    [positions],
-  );
+  function moveBySteps(stepCount: number) {
+    setState(({ position }) => ({
+      position: positions[findStepIndex(positions, position) + stepCount] ?? position,
+      isPlaying: false,
+    }));
+  }
 
-  const togglePlayback = useCallback(() => {
+  function togglePlayback() {
     setState((current) =>
       findStepIndex(positions, current.position) === positions.length - 1
         ? { position: 0, isPlaying: true }
         : { ...current, isPlaying: !current.isPlaying },
     );
-  }, [positions]);
+  }
 
   return {
     position: positions[stepIndex],

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
@@ -22,7 +21,6 @@ import {
   type TableState,
 } from '../../../engine/shoe';
 import { type ShoeEdit } from '../../../engine/shoeEdits';
-import type { Rank } from '../../../engine/types';
 
 interface CardTableProps {
   shoe: CardShoe;
@@ -41,8 +39,6 @@ export function CardTable({
   const isExhausted = availableRanks.length === 0;
   const undoKey = <UndoKey disabled={shoe.cards.length === 0} onPress={() => onEdit({ kind: 'undo' })} />;
 
-  const handlePressRank = useCallback((rank: Rank) => onEdit({ kind: 'add_card', rank }), [onEdit]);
-
   function getPromptTitle(): string {
     if (isExhausted) return t('shoe.prompts.exhausted', { result: describeResult(t, hand) });
     if (shoe.mode === 'random') return describeProgress(t, hand);
@@ -60,7 +56,11 @@ export function CardTable({
       <Scoreboard outcomes={outcomes} note={t('shoe.cardsLeft', { count: countRemainingCards(shoe) })} />
       <ScreenFooter>
         {shoe.mode === 'manual' ? (
-          <RankKeypad availableRanks={availableRanks} onPressRank={handlePressRank} lastKey={undoKey} />
+          <RankKeypad
+            availableRanks={availableRanks}
+            onPressRank={(rank) => onEdit({ kind: 'add_card', rank })}
+            lastKey={undoKey}
+          />
         ) : (
           <>
             <AppText variant="caption" color="secondaryText" align="center" isFixed selectable>

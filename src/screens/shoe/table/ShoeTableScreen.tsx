@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConfirmDialog } from '../../../components/common/ConfirmDialog';
@@ -30,13 +30,10 @@ export function ShoeTableScreen({ navigation, route }: RootScreenProps<'ShoeTabl
   );
 
   // Not a `useAction`, which would drop a tap made while the previous card is being written.
-  const handleEdit = useCallback(
-    (edit: ShoeEdit) => {
-      if (!navigation.isFocused()) return;
-      shoes.editShoe(shoeId, edit).catch((error: unknown) => showFailure(t, error));
-    },
-    [navigation, shoes, shoeId, t],
-  );
+  function handleEdit(edit: ShoeEdit) {
+    if (!navigation.isFocused()) return;
+    shoes.editShoe(shoeId, edit).catch((error: unknown) => showFailure(t, error));
+  }
 
   const handleEnd = useAction(async () => {
     const result = await shoes.endShoe(shoeId);

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
@@ -22,7 +22,8 @@ export function StakingRuleCard({ form }: { form: StrategyForm }) {
   const { value: stakingRule, onChange: setRule } = useController({ control, name: 'stakingRule' }).field;
   const { value: steps, onChange: setSteps } = useController({ control, name: 'stepTable' }).field;
   const [showsAllRules, setShowsAllRules] = useState(!COMMON_RULES.includes(stakingRule));
-  const usedFields = getUsedRuleFields({ sideRule: form.getValues('sideRule'), stakingRule });
+  const sideRule = useWatch({ control, name: 'sideRule' });
+  const usedFields = getUsedRuleFields({ sideRule, stakingRule });
   const visibleRules = showsAllRules ? STAKING_RULES : COMMON_RULES;
 
   return (

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
@@ -56,7 +57,7 @@ export function StrategyEditorScreen({ navigation, route }: RootScreenProps<'Str
     initialDraft,
     FIELD_ORDER,
   );
-  const { discardDialog, markSaved } = useDiscardGuard(form.formState.isDirty);
+  const { discardDialog, markSaved } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
 
   async function saveStrategy(content: StrategyContent) {
     const savedId = await (original

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Dialog } from '../../../components/common/Dialog';
@@ -34,7 +34,8 @@ function TriggerDialog({ triggers, index, onChange, onClose }: TriggerDialogProp
     checkUniqueSuffix(trigger, removeEntry(triggers, index), context),
   );
   const { form, createSubmitHandler } = useValidatedForm(schema, triggers.at(index) ?? NEW_TRIGGER, []);
-  const { control, formState } = form;
+  const { control } = form;
+  const { errors } = useFormState({ control });
   const { value: suffix, onChange: setSuffix } = useController({ control, name: 'suffix' }).field;
   const { value: side, onChange: setSide } = useController({ control, name: 'side' }).field;
 
@@ -51,7 +52,7 @@ function TriggerDialog({ triggers, index, onChange, onClose }: TriggerDialogProp
         <Field
           label={t('editor.triggers.winners')}
           hint={t('editor.triggers.winnersHint')}
-          error={formState.errors.suffix?.message}
+          error={errors.suffix?.message}
         >
           <WinnersInput letters={suffix} onChange={setSuffix} />
         </Field>
