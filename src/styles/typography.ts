@@ -23,7 +23,7 @@ export type TextVariant = keyof typeof TEXT_VARIANTS;
 /** The largest system text scale inside parts whose size is fixed, such as keys and table cells. */
 export const FIXED_LAYOUT_TEXT_SCALE = 1.3;
 
-export function hasHanCharacter(text: string): boolean {
+function hasHanCharacter(text: string): boolean {
   return /[\u3400-\u9FFF]/.test(text);
 }
 

@@ -5,7 +5,7 @@ import { type FontWeight, getFontStyle } from '../../styles/typography';
 import { useTheme } from '../../styles/useTheme';
 
 /** The distance from the middle of a digit to its baseline, as a fraction of the font size. */
-export const BASELINE_OFFSET = 0.36;
+const BASELINE_OFFSET = 0.36;
 
 interface SvgLabelProps {
   x: number;

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import type { ColorName } from '../../styles/theme';
@@ -20,7 +21,7 @@ interface AppTextProps extends Omit<TextProps, 'children'> {
   isFixed?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   children,
   variant = 'body',
   color = 'text',
@@ -69,4 +70,4 @@ export function AppText({
       {boldColor ? renderSpans(boldColor) : text}
     </Text>
   );
-}
+});

@@ -1,28 +1,23 @@
 import type { ReactNode } from 'react';
-import { FlatList, type FlatListProps, StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { FlatList, type FlatListProps, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { CONTENT_WIDTH, SPACING } from '../../styles/theme';
-import { useFooterHeight } from './Screen';
 
-/** The space kept below the focused field, for its hint or error. */
-const FIELD_CLEARANCE = 56;
-
-/** A screen's scrolling content. It keeps the focused field above the keyboard. */
-export function ScreenScroll({ children }: { children: ReactNode }) {
+/** Returns the props that the scroll views of all screens share. */
+export function useScreenScrollProps(): ScrollViewProps {
   const insets = useSafeAreaInsets();
-  const footerHeight = useFooterHeight();
-  return (
-    <KeyboardAwareScrollView
-      bottomOffset={footerHeight + FIELD_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-      contentContainerStyle={[styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.large) }]}
-    >
-      {children}
-    </KeyboardAwareScrollView>
-  );
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    tabIndex: 0,
+    contentContainerStyle: [styles.content, { paddingBottom: Math.max(insets.bottom, SPACING.large) }],
+  };
+}
+
+/** A screen's scrolling content. */
+export function ScreenScroll({ children }: { children: ReactNode }) {
+  const scrollProps = useScreenScrollProps();
+  return <ScrollView {...scrollProps}>{children}</ScrollView>;
 }
 
 /** A screen's content as a virtualized list. */

@@ -1,15 +1,22 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Path, Text } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import type { RoadName, RoadPosition } from '../../engine/roads';
 import { OUTCOMES } from '../../engine/types';
-import { getFontStyle, hasHanCharacter } from '../../styles/typography';
+import type { Language } from '../../i18n/languages';
+import type { ColorName } from '../../styles/theme';
 import { useTheme } from '../../styles/useTheme';
-import { BASELINE_OFFSET, SvgLabel } from '../art/SvgLabel';
+import { SvgLabel } from '../art/SvgLabel';
+import {
+  BEAD_LETTERS,
+  CELL_UNITS,
+  MARK_OUTLINES,
+  type Outline,
+  TIE_COUNT_BACKGROUND,
+  TIE_SLASH,
+} from './markOutlines';
 import type { Mark } from './roadMarks';
-
-/** The side of a road cell in SVG user units. */
-export const CELL_UNITS = 20;
 
 /** The derived roads reuse Banker's red and Player's blue, though they stand for neither side. */
 const COLOR_NAMES = {
@@ -20,113 +27,86 @@ const COLOR_NAMES = {
   blue: 'player',
 } as const;
 
-/** `outline` is path data relative to a cell's centre. A `strokeWidth` of 0 fills the shape. */
-interface Shape {
-  outline: string;
-  strokeWidth: number;
+/** One outline in one colour, repeated in the cells at `positions`. */
+interface Layer {
+  outline: Outline;
+  color: ColorName;
+  positions: RoadPosition[];
 }
-
-function defineCircle(radius: number, strokeWidth: number): Shape {
-  const halves = [1, -1].map((direction) => `a${radius} ${radius} 0 1 0 ${2 * radius * direction} 0`);
-  return { outline: `m${-radius} 0${halves.join('')}`, strokeWidth };
-}
-
-function defineSlash(strokeWidth: number): Shape {
-  return { outline: 'm-7 7l14 -14', strokeWidth };
-}
-
-const ROAD_SHAPES: Record<RoadName, Shape> = {
-  bead: defineCircle(9, 0),
-  big: defineCircle(7.4, 2),
-  bigEye: defineCircle(6.8, 3),
-  small: defineCircle(8, 0),
-  cockroach: defineSlash(3.4),
-};
-const TIE_SLASH = defineSlash(2);
-const TIE_COUNT_BACKGROUND = defineCircle(5.4, 0);
-
-const LETTER_SIZE = 10.5;
-
-/** The width of P, B and T as a fraction of the font size. */
-const LATIN_WIDTH_RATIO = 0.63;
 
 function getCenter({ column, row }: RoadPosition) {
   return { x: (column + 0.5) * CELL_UNITS, y: (row + 0.5) * CELL_UNITS };
 }
 
-function RepeatedShape({
-  shape,
-  color,
-  positions,
-}: {
-  shape: Shape;
-  color: string;
-  positions: RoadPosition[];
-}) {
-  if (positions.length === 0) return null;
-  const path = positions
+function listCountedMarks(road: RoadName, marks: Mark[]): Mark[] {
+  return road === 'big' ? marks.filter(({ tieCount }) => tieCount > 1) : [];
+}
+
+/** Returns the layers from bottom to top. Their number and order depend only on `road`. */
+function listLayers(road: RoadName, marks: Mark[], language: Language): Layer[] {
+  const markLayers = OUTCOMES.map((color) => ({
+    outline: MARK_OUTLINES[road],
+    color,
+    positions: marks.filter(({ value }) => COLOR_NAMES[value] === color),
+  }));
+  if (road === 'bead') {
+    return markLayers.flatMap((layer): Layer[] => [
+      layer,
+      { outline: BEAD_LETTERS[language][layer.color], color: 'onOutcome', positions: layer.positions },
+    ]);
+  }
+  if (road !== 'big') return markLayers;
+  return [
+    ...markLayers,
+    { outline: TIE_SLASH, color: 'tie', positions: marks.filter(({ tieCount }) => tieCount > 0) },
+    { outline: TIE_COUNT_BACKGROUND, color: 'card', positions: listCountedMarks(road, marks) },
+  ];
+}
+
+function buildPathData({ outline, positions }: Layer): string {
+  return positions
     .map(getCenter)
-    .map(({ x, y }) => `M${x} ${y}${shape.outline}`)
+    .map(({ x, y }) => `M${x} ${y}${outline.pathData}`)
     .join('');
-  return shape.strokeWidth === 0 ? (
-    <Path d={path} fill={color} />
+}
+
+const LayerPath = memo(function LayerPath({ pathData, strokeWidth, color }: Outline & { color: ColorName }) {
+  const { colors } = useTheme();
+  return strokeWidth === 0 ? (
+    <Path d={pathData} fill={colors[color]} />
   ) : (
-    <Path d={path} fill="none" stroke={color} strokeWidth={shape.strokeWidth} strokeLinecap="round" />
+    <Path
+      d={pathData}
+      fill="none"
+      stroke={colors[color]}
+      strokeWidth={strokeWidth}
+      strokeLinecap="round"
+      strokeLinejoin="round"
+    />
   );
-}
+});
 
-/** One text element for each letter, with a list of glyph positions. */
-function BeadLetters({ marks }: { marks: Mark[] }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return OUTCOMES.map((outcome) => {
-    const letter = t(`game.letters.${outcome}`);
-    const centers = marks.filter(({ value }) => value === outcome).map(getCenter);
-    // react-native-svg anchors a text as a whole, so each glyph is centred by its width instead.
-    const letterWidth = LETTER_SIZE * (hasHanCharacter(letter) ? 1 : LATIN_WIDTH_RATIO);
-    return (
-      centers.length > 0 && (
-        <Text
-          key={outcome}
-          x={centers.map(({ x }) => x - letterWidth / 2).join(' ')}
-          y={centers.map(({ y }) => y + LETTER_SIZE * BASELINE_OFFSET).join(' ')}
-          fontSize={LETTER_SIZE}
-          fill={colors.onOutcome}
-          {...getFontStyle(800, letter)}
-        >
-          {letter.repeat(centers.length)}
-        </Text>
-      )
-    );
-  });
-}
-
-/**
- * The SVG elements of `marks`. Each colour is one path, because on a phone every element is a native view.
- */
+/** The SVG elements of `marks`. Each layer is one path, because on a phone every element is a native view. */
 export function MarkShapes({ road, marks }: { road: RoadName; marks: Mark[] }) {
-  const { colors } = useTheme();
-  const tiedMarks = road === 'big' ? marks.filter(({ tieCount }) => tieCount > 0) : [];
-  const countedMarks = tiedMarks.filter(({ tieCount }) => tieCount > 1);
-
+  const language = useTranslation().i18n.language as Language;
   return (
     <>
-      {OUTCOMES.map((colorName) => (
-        <RepeatedShape
-          key={colorName}
-          shape={ROAD_SHAPES[road]}
-          color={colors[colorName]}
-          positions={marks.filter(({ value }) => COLOR_NAMES[value] === colorName)}
-        />
-      ))}
-      <RepeatedShape shape={TIE_SLASH} color={colors.tie} positions={tiedMarks} />
-      <RepeatedShape shape={TIE_COUNT_BACKGROUND} color={colors.card} positions={countedMarks} />
-      {countedMarks.map((mark, index) => (
+      {listLayers(road, marks, language).map(
+        (layer, index) =>
+          layer.positions.length > 0 && (
+            <LayerPath
+              key={index}
+              pathData={buildPathData(layer)}
+              strokeWidth={layer.outline.strokeWidth}
+              color={layer.color}
+            />
+          ),
+      )}
+      {listCountedMarks(road, marks).map((mark, index) => (
         <SvgLabel key={index} {...getCenter(mark)} size={9.5} weight={800} color="tie">
           {String(mark.tieCount)}
         </SvgLabel>
       ))}
-      {road === 'bead' && <BeadLetters marks={marks} />}
     </>
   );
 }

@@ -1,9 +1,9 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ROAD_ROW_COUNT, type RoadName } from '../../engine/roads';
 import type { Outcome } from '../../engine/types';
-import { useMeasuredSize } from '../layout/useMeasuredSize';
 import { buildMarks } from './roadMarks';
 import { RoadScrollView } from './RoadScrollView';
 
@@ -12,15 +12,17 @@ const SPOKEN_MARK_COUNT = 6;
 interface RoadProps {
   road: RoadName;
   outcomes: readonly Outcome[];
-  /** Cells shrink from this size until a whole number of columns fills the width. */
+  width: number;
+  /** Cells shrink from this size until a whole number of columns fills `width`. */
   maxCellSize: number;
+  /** Whether a new mark scales in. */
+  isAnimated?: boolean;
 }
 
-/** One road at the width of its parent, with a spoken summary. */
-export function Road({ road, outcomes, maxCellSize }: RoadProps) {
+/** One road with a spoken summary. */
+export function Road({ road, outcomes, width, maxCellSize, isAnimated = true }: RoadProps) {
   const { t } = useTranslation();
-  const { width, onLayout } = useMeasuredSize();
-  const markNames = t('roads.marks', { returnObjects: true });
+  const markNames = useMemo(() => t('roads.marks', { returnObjects: true }), [t]);
 
   const marks = buildMarks(road, outcomes);
   // One point of tolerance keeps a rounded layout width from adding a column.
@@ -35,19 +37,14 @@ export function Road({ road, outcomes, maxCellSize }: RoadProps) {
       : t('roads.summary', { road: roadName, count: marks.length, latest: latestMarks.join(', ') });
 
   return (
-    <View
-      accessible
-      role="group"
-      aria-label={summary}
-      onLayout={onLayout}
-      style={{ height: ROAD_ROW_COUNT * cellSize }}
-    >
+    <View accessible role="group" aria-label={summary} style={{ height: ROAD_ROW_COUNT * cellSize }}>
       {width > 0 && (
         <RoadScrollView
           road={road}
           marks={marks}
           visibleColumnCount={visibleColumnCount}
           cellSize={cellSize}
+          isAnimated={isAnimated}
         />
       )}
     </View>

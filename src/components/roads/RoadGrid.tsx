@@ -2,7 +2,8 @@ import Svg, { Path, Rect } from 'react-native-svg';
 
 import { ROAD_ROW_COUNT, type RoadName } from '../../engine/roads';
 import { useTheme } from '../../styles/useTheme';
-import { CELL_UNITS, MarkShapes } from './MarkShapes';
+import { CELL_UNITS } from './markOutlines';
+import { MarkShapes } from './MarkShapes';
 import type { Mark } from './roadMarks';
 
 interface RoadGridProps {

@@ -1,11 +1,8 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import Svg from 'react-native-svg';
 
 import type { RoadName } from '../../engine/roads';
-import { useEntranceProgress } from '../common/useEntranceProgress';
-import { CELL_UNITS, MarkShapes } from './MarkShapes';
+import { NewestMark } from './NewestMark';
 import { RoadGrid } from './RoadGrid';
 import type { Mark } from './roadMarks';
 
@@ -14,6 +11,7 @@ interface RoadScrollViewProps {
   marks: Mark[];
   visibleColumnCount: number;
   cellSize: number;
+  isAnimated: boolean;
 }
 
 /** Returns the number of columns that show `mark` and one empty column after it. */
@@ -21,11 +19,15 @@ function countColumnsThrough({ column }: Mark): number {
   return column + 2;
 }
 
-/** Follows the newest mark, which scales in, and scrolls back to the first column. */
-export function RoadScrollView({ road, marks, visibleColumnCount, cellSize }: RoadScrollViewProps) {
+/** Follows the newest mark, and scrolls back to the first column. */
+export function RoadScrollView({
+  road,
+  marks,
+  visibleColumnCount,
+  cellSize,
+  isAnimated,
+}: RoadScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
-  const progress = useEntranceProgress(marks.length);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: progress.get() }] }));
   const newestMark = marks.at(-1);
   const columnCount = Math.max(visibleColumnCount, ...marks.map(countColumnsThrough));
 
@@ -37,7 +39,11 @@ export function RoadScrollView({ road, marks, visibleColumnCount, cellSize }: Ro
   const scrollToNewest = useCallback(() => {
     scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: false });
   }, [scrollOffset]);
-  useEffect(scrollToNewest, [scrollToNewest, marks.length]);
+  useEffect(() => {
+    // Scrolling needs the new layout, which the next frame has anyway.
+    const frameId = requestAnimationFrame(scrollToNewest);
+    return () => cancelAnimationFrame(frameId);
+  }, [scrollToNewest, marks.length]);
 
   return (
     <ScrollView
@@ -47,18 +53,14 @@ export function RoadScrollView({ road, marks, visibleColumnCount, cellSize }: Ro
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={scrollToNewest}
     >
-      <RoadGrid road={road} marks={marks.slice(0, -1)} columnCount={columnCount} cellSize={cellSize} />
-      {newestMark && (
-        <Animated.View
-          style={[
-            { position: 'absolute', left: newestMark.column * cellSize, top: newestMark.row * cellSize },
-            animatedStyle,
-          ]}
-        >
-          <Svg width={cellSize} height={cellSize} viewBox={`0 0 ${CELL_UNITS} ${CELL_UNITS}`}>
-            <MarkShapes road={road} marks={[{ ...newestMark, column: 0, row: 0 }]} />
-          </Svg>
-        </Animated.View>
+      <RoadGrid
+        road={road}
+        marks={isAnimated ? marks.slice(0, -1) : marks}
+        columnCount={columnCount}
+        cellSize={cellSize}
+      />
+      {isAnimated && newestMark && (
+        <NewestMark road={road} mark={newestMark} markCount={marks.length} cellSize={cellSize} />
       )}
     </ScrollView>
   );

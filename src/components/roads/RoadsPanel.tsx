@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -16,14 +16,14 @@ interface PageSelectorProps extends ValueProps<RoadPage['name']> {
   pages: RoadPage[];
 }
 
-function PageSelector({ pages, ...valueProps }: PageSelectorProps) {
+const PageSelector = memo(function PageSelector({ pages, ...valueProps }: PageSelectorProps) {
   const { t } = useTranslation();
   const options = pages.map(({ name }) => ({ value: name, label: t(`roads.pages.${name}`) }));
   return <SegmentedControl label={t('roads.title')} options={options} {...valueProps} />;
-}
+});
 
 /** All five roads, sized to fill the height that the screen leaves. */
-export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
+export function RoadsPanel({ outcomes, isAnimated }: { outcomes: readonly Outcome[]; isAnimated: boolean }) {
   const { t } = useTranslation();
   const { width, height, onLayout } = useMeasuredSize();
   const [pageName, setPageName] = useState<RoadPage['name']>('main');
@@ -33,6 +33,7 @@ export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
   const cellSize = calculateCellSize(page, width, height);
 
   function renderRow({ roads, scale, hasCaptions }: RoadRow) {
+    const roadWidth = (width - (roads.length - 1) * SPACING.small) / roads.length;
     return (
       <View key={roads[0]} style={styles.row}>
         {roads.map((road) => (
@@ -42,7 +43,13 @@ export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
                 {t(`roads.names.${road}`)}
               </AppText>
             )}
-            <Road road={road} outcomes={outcomes} maxCellSize={cellSize * scale} />
+            <Road
+              road={road}
+              outcomes={outcomes}
+              width={roadWidth}
+              maxCellSize={cellSize * scale}
+              isAnimated={isAnimated}
+            />
           </View>
         ))}
       </View>
@@ -52,8 +59,8 @@ export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
   return (
     <Card style={styles.card}>
       <PageSelector pages={pages} value={page.name} onChange={setPageName} />
-      <View onLayout={onLayout} style={[styles.roads, height === 0 && styles.unmeasured]}>
-        {page.rows.map(renderRow)}
+      <View onLayout={onLayout} style={styles.roads}>
+        {width > 0 && page.rows.map(renderRow)}
       </View>
     </Card>
   );
@@ -64,5 +71,4 @@ const styles = StyleSheet.create({
   roads: { flex: 1, justifyContent: 'space-evenly', gap: SPACING.small, overflow: 'hidden' },
   row: { flexDirection: 'row', gap: SPACING.small },
   road: { flex: 1 },
-  unmeasured: { opacity: 0 },
 });

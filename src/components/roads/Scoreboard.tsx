@@ -1,21 +1,24 @@
-import { useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
 import type { Outcome } from '../../engine/types';
 import { CONTENT_WIDTH, SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
+import { useStableList } from '../common/useStableList';
 import { SpacedRow } from '../layout/SpacedRow';
 import { Tallies } from '../table/Tallies';
 import { RoadsPanel } from './RoadsPanel';
 
+interface ScoreboardProps {
+  outcomes: readonly Outcome[];
+  note: string;
+  /** Whether a new mark scales in. */
+  isAnimated?: boolean;
+}
+
 /** The tallies and roads, filling the space between the table surface and the footer. */
-export function Scoreboard({ outcomes, note }: { outcomes: readonly Outcome[]; note: string }) {
-  // Most cards finish no hand. Keeping the previous array then lets the tallies and roads skip rendering.
-  const [shownOutcomes, setShownOutcomes] = useState(outcomes);
-  if (!shallow(outcomes, shownOutcomes)) setShownOutcomes(outcomes);
-  // The roads render after the cards, so that further taps or a slider drag can interrupt them.
-  const roadOutcomes = useDeferredValue(shownOutcomes);
+export function Scoreboard({ outcomes, note, isAnimated = true }: ScoreboardProps) {
+  // Most cards finish no hand.
+  const shownOutcomes = useStableList(outcomes);
 
   return (
     <View style={styles.scoreboard}>
@@ -25,7 +28,7 @@ export function Scoreboard({ outcomes, note }: { outcomes: readonly Outcome[]; n
           {note}
         </AppText>
       </SpacedRow>
-      <RoadsPanel outcomes={roadOutcomes} />
+      <RoadsPanel outcomes={shownOutcomes} isAnimated={isAnimated} />
     </View>
   );
 }

@@ -14,13 +14,14 @@ export interface Mark extends RoadPosition {
   tieCount: number;
 }
 
+function createMark({ column, row }: RoadPosition, value: Mark['value'], tieCount = 0): Mark {
+  return { column, row, value, tieCount };
+}
+
 /** Returns the marks of any road in one shape, oldest first. */
 export function buildMarks(road: RoadName, outcomes: readonly Outcome[]): Mark[] {
   if (road === 'big')
-    return buildBigRoad(outcomes).map(({ outcome, ...cell }) => ({ ...cell, value: outcome }));
-  if (road === 'bead') {
-    return buildBeadRoad(outcomes).map(({ outcome, ...cell }) => ({ ...cell, value: outcome, tieCount: 0 }));
-  }
-  const cells = buildDerivedRoad(outcomes, STREAK_OFFSETS[road]);
-  return cells.map(({ color, ...cell }) => ({ ...cell, value: color, tieCount: 0 }));
+    return buildBigRoad(outcomes).map((cell) => createMark(cell, cell.outcome, cell.tieCount));
+  if (road === 'bead') return buildBeadRoad(outcomes).map((cell) => createMark(cell, cell.outcome));
+  return buildDerivedRoad(outcomes, STREAK_OFFSETS[road]).map((cell) => createMark(cell, cell.color));
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,6 +7,23 @@ import { type Outcome, OUTCOMES } from '../../engine/types';
 import { SPACING } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Bead } from './Bead';
+
+interface TallyProps {
+  outcome: Outcome;
+  count: number;
+  isSmall: boolean;
+}
+
+const Tally = memo(function Tally({ outcome, count, isSmall }: TallyProps) {
+  return (
+    <View style={styles.tally}>
+      <Bead outcome={outcome} size={isSmall ? 18 : 22} />
+      <AppText variant={isSmall ? 'label' : 'bodyBold'} isFixed>
+        {count}
+      </AppText>
+    </View>
+  );
+});
 
 export function Tallies({ outcomes, isSmall = false }: { outcomes: readonly Outcome[]; isSmall?: boolean }) {
   const { t } = useTranslation();
@@ -18,12 +36,7 @@ export function Tallies({ outcomes, isSmall = false }: { outcomes: readonly Outc
       style={[styles.row, isSmall && styles.smallRow]}
     >
       {OUTCOMES.map((outcome) => (
-        <View key={outcome} style={styles.tally}>
-          <Bead outcome={outcome} size={isSmall ? 18 : 22} />
-          <AppText variant={isSmall ? 'label' : 'bodyBold'} isFixed>
-            {counts[outcome]}
-          </AppText>
-        </View>
+        <Tally key={outcome} outcome={outcome} count={counts[outcome]} isSmall={isSmall} />
       ))}
     </View>
   );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -11,7 +12,7 @@ import type { Shoe } from '../../storage/records/shoeRecord';
 import { useRootNavigation } from '../hooks/useRootNavigation';
 import { ShoeMenu } from './ShoeMenu';
 
-export function ShoeRow({ shoe }: { shoe: Shoe }) {
+export const ShoeRow = memo(function ShoeRow({ shoe }: { shoe: Shoe }) {
   const { t } = useTranslation();
   const { formatDate } = useDateFormatter();
   const navigation = useRootNavigation();
@@ -34,7 +35,7 @@ export function ShoeRow({ shoe }: { shoe: Shoe }) {
       <ShoeMenu shoe={shoe} color="secondaryText" />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },

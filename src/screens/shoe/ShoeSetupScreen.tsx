@@ -9,8 +9,7 @@ import { ListCard } from '../../components/common/ListCard';
 import { ChoiceRow } from '../../components/forms/ChoiceRow';
 import { DeckCountTiles } from '../../components/forms/DeckCountTiles';
 import { SeedField } from '../../components/forms/SeedField';
-import { Screen, ScreenFooter } from '../../components/layout/Screen';
-import { ScreenScroll } from '../../components/layout/ScreenContent';
+import { FormFooter, FormScreen, FormScroll } from '../../components/layout/FormScreen';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
 import { DEFAULT_RUN_SETTINGS } from '../../config/defaults';
 import { LIMITS } from '../../config/limits';
@@ -50,9 +49,9 @@ export function ShoeSetupScreen({ navigation }: RootScreenProps<'ShoeSetup'>) {
   );
 
   return (
-    <Screen>
+    <FormScreen>
       <ScreenHeader title={t('shoe.new')} onBack={navigation.goBack} />
-      <ScreenScroll>
+      <FormScroll>
         <ListCard role="radiogroup" aria-label={t('shoe.mode')}>
           {SHOE_MODES.map((option) => (
             <ChoiceRow
@@ -70,10 +69,10 @@ export function ShoeSetupScreen({ navigation }: RootScreenProps<'ShoeSetup'>) {
           <DeckCountTiles value={deckCount} onChange={setDeckCount} />
           {mode === 'random' && <SeedField form={form} name="seed" hint={t('shoe.seedHint')} />}
         </Card>
-      </ScreenScroll>
-      <ScreenFooter>
+      </FormScroll>
+      <FormFooter>
         <Button label={t('shoe.start')} onPress={handleStart} />
-      </ScreenFooter>
-    </Screen>
+      </FormFooter>
+    </FormScreen>
   );
 }

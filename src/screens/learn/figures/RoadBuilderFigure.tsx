@@ -1,11 +1,13 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Card } from '../../../components/common/Card';
 import { Notice } from '../../../components/common/Notice';
 import { Field } from '../../../components/forms/Field';
 import { buildOptions } from '../../../components/forms/Option';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { useMeasuredSize } from '../../../components/layout/useMeasuredSize';
 import { Road } from '../../../components/roads/Road';
 import { LESSON_ROAD_LETTERS } from '../../../data/lessons';
 import type { RoadName } from '../../../engine/roads';
@@ -24,6 +26,7 @@ interface RoadBuilderFigureProps {
 /** Builds one of `targetRoads` hand by hand, under the road that it is read from. */
 export function RoadBuilderFigure({ sourceRoad, targetRoads }: RoadBuilderFigureProps) {
   const { t } = useTranslation();
+  const { width, onLayout } = useMeasuredSize();
   const [targetRoad, setTargetRoad] = useState(targetRoads[0]);
   const [handIndex, setHandIndex] = useState(0);
   const outcomes = SHOE_OUTCOMES.slice(0, handIndex + 1);
@@ -45,7 +48,9 @@ export function RoadBuilderFigure({ sourceRoad, targetRoads }: RoadBuilderFigure
       )}
       {[sourceRoad, targetRoad].map((road) => (
         <Field key={road} label={t(`roads.names.${road}`)}>
-          <Road road={road} outcomes={outcomes} maxCellSize={CELL_SIZE} />
+          <View onLayout={onLayout}>
+            <Road road={road} outcomes={outcomes} width={width} maxCellSize={CELL_SIZE} />
+          </View>
         </Field>
       ))}
       <StepButtons stepIndex={handIndex} lastStepIndex={SHOE_OUTCOMES.length - 1} onChange={setHandIndex} />

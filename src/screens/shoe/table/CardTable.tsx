@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { AppText } from '../../../components/common/AppText';
+import { useStableList } from '../../../components/common/useStableList';
 import { ScreenFooter } from '../../../components/layout/Screen';
 import { Surface } from '../../../components/layout/Surface';
 import { Scoreboard } from '../../../components/roads/Scoreboard';
@@ -21,6 +22,7 @@ import {
   type TableState,
 } from '../../../engine/shoe';
 import { type ShoeEdit } from '../../../engine/shoeEdits';
+import type { Rank } from '../../../engine/types';
 
 interface CardTableProps {
   shoe: CardShoe;
@@ -35,9 +37,13 @@ export function CardTable({
   onEdit,
 }: CardTableProps) {
   const { t } = useTranslation();
-  const availableRanks = listAvailableRanks(shoe);
+  const availableRanks = useStableList(listAvailableRanks(shoe));
   const isExhausted = availableRanks.length === 0;
   const undoKey = <UndoKey disabled={shoe.cards.length === 0} onPress={() => onEdit({ kind: 'undo' })} />;
+
+  function handlePressRank(rank: Rank) {
+    onEdit({ kind: 'add_card', rank });
+  }
 
   function getPromptTitle(): string {
     if (isExhausted) return t('shoe.prompts.exhausted', { result: describeResult(t, hand) });
@@ -56,11 +62,7 @@ export function CardTable({
       <Scoreboard outcomes={outcomes} note={t('shoe.cardsLeft', { count: countRemainingCards(shoe) })} />
       <ScreenFooter>
         {shoe.mode === 'manual' ? (
-          <RankKeypad
-            availableRanks={availableRanks}
-            onPressRank={(rank) => onEdit({ kind: 'add_card', rank })}
-            lastKey={undoKey}
-          />
+          <RankKeypad availableRanks={availableRanks} onPressRank={handlePressRank} lastKey={undoKey} />
         ) : (
           <>
             <AppText variant="caption" color="secondaryText" align="center" isFixed selectable>

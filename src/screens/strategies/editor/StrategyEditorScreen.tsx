@@ -6,8 +6,7 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { showToast } from '../../../components/common/ToastHost';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { Screen, ScreenFooter } from '../../../components/layout/Screen';
-import { ScreenScroll } from '../../../components/layout/ScreenContent';
+import { FormFooter, FormScreen, FormScroll } from '../../../components/layout/FormScreen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { DEFAULT_RULES } from '../../../config/defaults';
 import { useStores } from '../../../context/AppContext';
@@ -71,12 +70,12 @@ export function StrategyEditorScreen({ navigation, route }: RootScreenProps<'Str
   const handleSave = useAction(createSubmitHandler(saveStrategy));
 
   return (
-    <Screen>
+    <FormScreen>
       <ScreenHeader
         title={t(original ? 'editor.editTitle' : 'editor.newTitle')}
         onClose={navigation.goBack}
       />
-      <ScreenScroll>
+      <FormScroll>
         <Card>
           <FormTextField
             form={form}
@@ -98,11 +97,11 @@ export function StrategyEditorScreen({ navigation, route }: RootScreenProps<'Str
             returnKeyType="default"
           />
         </Card>
-      </ScreenScroll>
-      <ScreenFooter>
+      </FormScroll>
+      <FormFooter>
         <Button label={t('common.save')} onPress={handleSave} />
-      </ScreenFooter>
+      </FormFooter>
       {discardDialog}
-    </Screen>
+    </FormScreen>
   );
 }

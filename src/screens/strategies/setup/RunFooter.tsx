@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
 import { ErrorNotice, Notice } from '../../../components/common/Notice';
-import { ScreenFooter } from '../../../components/layout/Screen';
+import { FormFooter } from '../../../components/layout/FormScreen';
 import { RunProgress } from '../../reports/RunProgress';
 import type { RunState } from './useStartRun';
 
@@ -17,7 +17,7 @@ export function RunFooter({ blockingReason, runState, onRun }: RunFooterProps) {
   const { t } = useTranslation();
   const hasFailed = runState === 'failed';
   return (
-    <ScreenFooter>
+    <FormFooter>
       {runState === 'running' ? (
         <RunProgress />
       ) : (
@@ -34,6 +34,6 @@ export function RunFooter({ blockingReason, runState, onRun }: RunFooterProps) {
           />
         </>
       )}
-    </ScreenFooter>
+    </FormFooter>
   );
 }

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '../../../components/common/Notice';
-import { ScreenScroll } from '../../../components/layout/ScreenContent';
+import { FormScroll } from '../../../components/layout/FormScreen';
 import { LIMITS } from '../../../config/limits';
 import type { SimulationOptions } from '../../../storage/records/preferenceRecords';
 import type { Shoe } from '../../../storage/records/shoeRecord';
@@ -68,7 +68,7 @@ export function SimulationForm({
 
   return (
     <>
-      <ScreenScroll>
+      <FormScroll>
         <StrategyChooser
           library={library}
           strategies={strategies}
@@ -85,7 +85,7 @@ export function SimulationForm({
           onChoose={setShoeIds}
         />
         <TableSettingsCard form={form} recordedShoes={recordedShoes} />
-      </ScreenScroll>
+      </FormScroll>
       <RunFooter
         blockingReason={findBlockingReason()}
         runState={runState}

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/common/EmptyState';
 import { LoadBoundary } from '../../../components/common/LoadBoundary';
-import { Screen } from '../../../components/layout/Screen';
+import { FormScreen } from '../../../components/layout/FormScreen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { LIMITS } from '../../../config/limits';
 import { useStores } from '../../../context/AppContext';
@@ -21,7 +21,7 @@ export function SimulationSetupScreen({ navigation, route: { params } }: RootScr
   const recentStrategies = library.value.slice(0, isComparison ? LIMITS.minComparisonSize : 1);
 
   return (
-    <Screen>
+    <FormScreen>
       <ScreenHeader
         title={t(isComparison ? 'simulation.compareTitle' : 'simulation.title')}
         onBack={navigation.goBack}
@@ -47,6 +47,6 @@ export function SimulationSetupScreen({ navigation, route: { params } }: RootScr
           />
         )}
       </LoadBoundary>
-    </Screen>
+    </FormScreen>
   );
 }

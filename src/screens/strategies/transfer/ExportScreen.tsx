@@ -8,8 +8,7 @@ import { RowCard } from '../../../components/common/RowCard';
 import { showToast } from '../../../components/common/ToastHost';
 import { WaitIndicator } from '../../../components/common/WaitIndicator';
 import { Columns } from '../../../components/layout/Columns';
-import { Screen, ScreenFooter } from '../../../components/layout/Screen';
-import { ScreenScroll } from '../../../components/layout/ScreenContent';
+import { FormFooter, FormScreen, FormScroll } from '../../../components/layout/FormScreen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useServices, useStores } from '../../../context/AppContext';
 import { useStoredItem } from '../../../context/useStoredItem';
@@ -60,9 +59,9 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>) {
 
   if (!strategy) return null;
   return (
-    <Screen>
+    <FormScreen>
       <ScreenHeader title={t('transfer.exportTitle')} onClose={navigation.goBack} />
-      <ScreenScroll>
+      <FormScroll>
         {strategy.locked ? (
           <RowCard
             icon="lock-closed"
@@ -98,8 +97,8 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>) {
         )}
         <RowCard icon="eye-off" title={t('transfer.secrecyTitle')} subtitle={t('transfer.secrecyDetail')} />
         <RowCard icon="archive" title={t('transfer.backupTitle')} subtitle={t('transfer.backupDetail')} />
-      </ScreenScroll>
-      <ScreenFooter>
+      </FormScroll>
+      <FormFooter>
         {failure && <ErrorNotice text={t(`transfer.exportFailures.${failure}`)} />}
         {isRunning ? (
           <WaitIndicator label={t('transfer.locking')} onCancel={cancelTask} />
@@ -118,7 +117,7 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>) {
             />
           </Columns>
         )}
-      </ScreenFooter>
-    </Screen>
+      </FormFooter>
+    </FormScreen>
   );
 }

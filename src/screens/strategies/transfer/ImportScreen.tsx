@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/common/EmptyState';
 import { ErrorNotice } from '../../../components/common/Notice';
-import { Screen } from '../../../components/layout/Screen';
+import { FormScreen } from '../../../components/layout/FormScreen';
 import { ScreenScroll } from '../../../components/layout/ScreenContent';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { useStores } from '../../../context/AppContext';
@@ -26,7 +26,7 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>) {
   });
 
   return (
-    <Screen>
+    <FormScreen>
       <ScreenHeader title={t('transfer.importTitle')} onClose={navigation.goBack} />
       {step.name === 'unlock' ? (
         <UnlockForm
@@ -47,6 +47,6 @@ export function ImportScreen({ navigation }: RootScreenProps<'Import'>) {
           />
         </ScreenScroll>
       )}
-    </Screen>
+    </FormScreen>
   );
 }

@@ -4,8 +4,7 @@ import { Button } from '../../../components/common/Button';
 import { RowCard } from '../../../components/common/RowCard';
 import { showToast } from '../../../components/common/ToastHost';
 import { WaitIndicator } from '../../../components/common/WaitIndicator';
-import { ScreenFooter } from '../../../components/layout/Screen';
-import { ScreenScroll } from '../../../components/layout/ScreenContent';
+import { FormFooter, FormScroll } from '../../../components/layout/FormScreen';
 import { useStores } from '../../../context/AppContext';
 import { useStoredValue } from '../../../context/useStoredValue';
 import type { ChosenFile } from '../../../stores/strategies/strategyTransfer';
@@ -52,7 +51,7 @@ export function UnlockForm({ file, onChooseAnother, onInvalidFile }: UnlockFormP
 
   return (
     <>
-      <ScreenScroll>
+      <FormScroll>
         <RowCard
           icon="document-lock"
           tone="accent"
@@ -81,8 +80,8 @@ export function UnlockForm({ file, onChooseAnother, onInvalidFile }: UnlockFormP
           disabled={isRunning}
           onPress={onChooseAnother}
         />
-      </ScreenScroll>
-      <ScreenFooter>
+      </FormScroll>
+      <FormFooter>
         {isRunning ? (
           <WaitIndicator label={t('transfer.unlocking')} onCancel={cancelTask} />
         ) : (
@@ -91,7 +90,7 @@ export function UnlockForm({ file, onChooseAnother, onInvalidFile }: UnlockFormP
             onPress={handleImport}
           />
         )}
-      </ScreenFooter>
+      </FormFooter>
     </>
   );
 }
