@@ -7,6 +7,7 @@ interface RunOptions {
   signal: AbortSignal;
   /** The chunks that an interrupted run had completed. */
   completedChunks?: readonly ChunkResult[];
+  /** Runs while the next chunk is computed. Calls never overlap, and one that rejects ends the run. */
   onChunk?: (chunk: ChunkResult, chunkIndex: number) => Promise<void>;
 }
 
@@ -18,11 +19,17 @@ export async function runChunks(
 ): Promise<ChunkResult[]> {
   const chunks = [...completedChunks];
   let request = createNextRequest(plan, chunks);
-  while (request !== null) {
-    const chunk = await runner.runChunk(request);
-    await onChunk?.(chunk, chunks.length);
-    chunks.push(chunk);
-    request = signal.aborted ? null : createNextRequest(plan, chunks);
+  let pendingHandler: Promise<void> | undefined;
+  try {
+    while (request !== null) {
+      const [chunk] = await Promise.all([runner.runChunk(request), pendingHandler]);
+      pendingHandler = onChunk?.(chunk, chunks.length);
+      chunks.push(chunk);
+      request = signal.aborted ? null : createNextRequest(plan, chunks);
+    }
+  } finally {
+    // Also after a failed chunk, so that nothing is written once the run has ended.
+    await pendingHandler;
   }
   return chunks;
 }
