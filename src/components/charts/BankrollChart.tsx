@@ -20,43 +20,43 @@ function findNearestPoint(series: SeriesPoint[], handIndex: number): SeriesPoint
   );
 }
 
+function buildLines(series: SeriesPoint[]): Record<'balanceLine' | 'expectedLine', ChartPoint[]> {
+  const startingBalance = series[0].balance;
+  return {
+    balanceLine: series.map(({ handIndex, balance }) => [handIndex, convertToUnits(balance)]),
+    expectedLine: series.map(({ handIndex, expectedNet }) => [
+      handIndex,
+      convertToUnits(startingBalance + expectedNet),
+    ]),
+  };
+}
+
 /** The bankroll against its expected line. A finger on the chart shows the values at that hand. */
 export function BankrollChart({ series, summary }: { series: SeriesPoint[]; summary: string }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { width, onLayout } = useMeasuredSize();
   const [touchedPoint, setTouchedPoint] = useState<SeriesPoint | null>(null);
-  const startingBalance = series[0].balance;
-
-  const plot = useMemo(() => {
-    const balanceLine = series.map(({ handIndex, balance }): ChartPoint => [
-      handIndex,
-      convertToUnits(balance),
-    ]);
-    const expectedLine = series.map(({ handIndex, expectedNet }): ChartPoint => [
-      handIndex,
-      convertToUnits(startingBalance + expectedNet),
-    ]);
-    return {
-      lines: [balanceLine],
-      expectedLine,
-      ...createSeriesScales([...balanceLine, ...expectedLine], width),
-    };
-  }, [series, startingBalance, width]);
+  const { balanceLine, expectedLine } = useMemo(() => buildLines(series), [series]);
+  const scales = useMemo(
+    () => createSeriesScales([...balanceLine, ...expectedLine], width),
+    [balanceLine, expectedLine, width],
+  );
+  const plot = <SeriesPlot lines={[balanceLine]} expectedLine={expectedLine} {...scales} />;
 
   function handleTouch({ nativeEvent }: GestureResponderEvent) {
-    setTouchedPoint(findNearestPoint(series, plot.xScale.invert(nativeEvent.locationX)));
+    setTouchedPoint(findNearestPoint(series, scales.xScale.invert(nativeEvent.locationX)));
   }
 
   function renderCursor({ handIndex, balance }: SeriesPoint) {
-    const x = plot.xScale(handIndex);
-    const [bottom, top] = plot.yScale.range();
+    const x = scales.xScale(handIndex);
+    const [bottom, top] = scales.yScale.range();
     return (
       <>
         <Line x1={x} x2={x} y1={top} y2={bottom} stroke={colors.secondaryText} />
         <Circle
           cx={x}
-          cy={plot.yScale(convertToUnits(balance))}
+          cy={scales.yScale(convertToUnits(balance))}
           r={5}
           fill={colors.primaryText}
           stroke={colors.card}
@@ -88,7 +88,7 @@ export function BankrollChart({ series, summary }: { series: SeriesPoint[]; summ
           summary={summary}
           renderChart={() => (
             <>
-              <SeriesPlot {...plot} />
+              {plot}
               {touchedPoint && renderCursor(touchedPoint)}
             </>
           )}

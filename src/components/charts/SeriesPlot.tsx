@@ -1,4 +1,4 @@
-import { area, line } from 'd3-shape';
+import { line } from 'd3-shape';
 import { Path } from 'react-native-svg';
 
 import { useTheme } from '../../styles/useTheme';
@@ -20,18 +20,20 @@ export function SeriesPlot({ lines, expectedLine, xScale, yScale }: SeriesPlotPr
     ([handIndex]) => xScale(handIndex),
     ([, amount]) => yScale(amount),
   ).digits(1);
-  const buildArea = area<ChartPoint>(buildLine.x(), baseline, buildLine.y()).digits(1);
+  const linePaths = lines.map((points) => buildLine(points) ?? '');
   const isSingleLine = lines.length === 1;
 
   return (
     <>
       <VerticalAxis scale={yScale} formatTick={formatNumber} left={left} right={right} />
       <HorizontalAxis scale={xScale} formatTick={formatNumber} width={right} height={SERIES_CHART_HEIGHT} />
-      {isSingleLine && <Path d={buildArea(lines[0]) ?? ''} fill={colors.primary} opacity={0.14} />}
-      {lines.map((points, index) => (
+      {isSingleLine && (
+        <Path d={`${linePaths[0]}V${baseline}H${left}Z`} fill={colors.primary} opacity={0.14} />
+      )}
+      {linePaths.map((linePath, index) => (
         <Path
           key={index}
-          d={buildLine(points) ?? ''}
+          d={linePath}
           fill="none"
           stroke={colors.primaryText}
           strokeWidth={isSingleLine ? 1.8 : 1.1}

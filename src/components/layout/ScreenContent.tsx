@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { FlatList, type FlatListProps, ScrollView, type ScrollViewProps, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,9 +15,13 @@ export function useScreenScrollProps(): ScrollViewProps {
 }
 
 /** A screen's scrolling content. */
-export function ScreenScroll({ children }: { children: ReactNode }) {
+export function ScreenScroll({ ref, children }: { ref?: Ref<ScrollView>; children: ReactNode }) {
   const scrollProps = useScreenScrollProps();
-  return <ScrollView {...scrollProps}>{children}</ScrollView>;
+  return (
+    <ScrollView ref={ref} {...scrollProps}>
+      {children}
+    </ScrollView>
+  );
 }
 
 /** A screen's content as a virtualized list. */
@@ -26,7 +30,7 @@ export function ScreenList<Item>({ contentContainerStyle, ...listProps }: FlatLi
     <FlatList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      windowSize={7}
+      windowSize={5}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       ListHeaderComponentStyle={styles.section}
       ListFooterComponentStyle={styles.section}

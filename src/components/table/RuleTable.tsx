@@ -1,4 +1,5 @@
 import type { TFunction } from 'i18next';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -62,25 +63,27 @@ function buildGrids(t: TFunction): Grid[] {
   ];
 }
 
-function Cell({ content, color, fill, isOutlined }: CellAppearance) {
+const Cell = memo(function Cell({ content, color, fill, isOutlined }: CellAppearance) {
   const { colors } = useTheme();
   return (
-    <View
-      style={[
-        styles.cell,
-        { backgroundColor: colors[fill], borderColor: colors[isOutlined ? 'text' : fill] },
-      ]}
-    >
-      {'icon' in content ? (
-        <Icon name={content.icon} color={color} size={14} />
-      ) : (
-        <AppText variant="label" color={color} isFixed>
-          {content.text}
-        </AppText>
-      )}
+    <View style={styles.column}>
+      <View
+        style={[
+          styles.cell,
+          { backgroundColor: colors[fill], borderColor: colors[isOutlined ? 'text' : fill] },
+        ]}
+      >
+        {'icon' in content ? (
+          <Icon name={content.icon} color={color} size={14} />
+        ) : (
+          <AppText variant="label" color={color} isFixed>
+            {content.text}
+          </AppText>
+        )}
+      </View>
     </View>
   );
-}
+});
 
 function HeaderCell({ label }: { label: string | number }) {
   return (
@@ -119,9 +122,7 @@ export function RuleTable({ getAppearance, summary }: RuleTableProps) {
             <View key={label} style={styles.row}>
               <HeaderCell label={label} />
               {cases.map((ruleCase) => (
-                <View key={getCaseId(ruleCase)} style={styles.column}>
-                  <Cell {...getAppearance(ruleCase)} />
-                </View>
+                <Cell key={getCaseId(ruleCase)} {...getAppearance(ruleCase)} />
               ))}
             </View>
           ))}

@@ -6,7 +6,7 @@ import { showToast } from '../../components/common/ToastHost';
 import { useStores } from '../../context/AppContext';
 import { useAction } from './useAction';
 
-interface NamedItem {
+export interface NamedItem {
   id: string;
   name: string;
 }
@@ -32,5 +32,5 @@ export function useDeletion(storeName: 'strategies' | 'runs', onDeleted?: () => 
       onClose={() => setItem(null)}
     />
   );
-  return { requestDeletion: (target: NamedItem) => setItem(target), deletionDialog };
+  return { requestDeletion: setItem, deletionDialog };
 }

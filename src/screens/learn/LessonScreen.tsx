@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
 import { SectionHeading } from '../../components/common/SectionHeading';
+import { DeferredContent } from '../../components/layout/DeferredContent';
 import { Screen, ScreenFooter } from '../../components/layout/Screen';
 import { ScreenScroll } from '../../components/layout/ScreenContent';
 import { ScreenHeader } from '../../components/layout/ScreenHeader';
@@ -55,8 +56,10 @@ export function LessonScreen({ navigation, route }: RootScreenProps<'Lesson'>) {
             {figure && <LessonFigure name={figure} decidingCase={decidingCase} />}
           </View>
         ))}
-        <WorkedHand cards={workedHand} introduction={t(`lessons.list.${lessonId}.hand`, values)} />
-        {!teachesTable && <CollapsedDrawingTable decidingCase={decidingCase} />}
+        <DeferredContent>
+          <WorkedHand cards={workedHand} introduction={t(`lessons.list.${lessonId}.hand`, values)} />
+          {!teachesTable && <CollapsedDrawingTable decidingCase={decidingCase} />}
+        </DeferredContent>
       </ScreenScroll>
       <ScreenFooter>
         <Button

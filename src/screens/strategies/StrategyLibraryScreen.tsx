@@ -1,20 +1,16 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
 import { EmptyState } from '../../components/common/EmptyState';
 import { FadeUp } from '../../components/common/FadeUp';
-import { ListCard } from '../../components/common/ListCard';
-import { ListRow } from '../../components/common/ListRow';
 import { LoadBoundary } from '../../components/common/LoadBoundary';
-import { SwipeToDelete } from '../../components/common/SwipeToDelete';
 import { TextField, VERBATIM_INPUT_PROPS } from '../../components/forms/TextField';
 import { Screen } from '../../components/layout/Screen';
 import { ScreenList } from '../../components/layout/ScreenContent';
 import { HeaderButton, ScreenHeader } from '../../components/layout/ScreenHeader';
 import { LIMITS } from '../../config/limits';
 import { useStores } from '../../context/AppContext';
-import { useDateFormatter } from '../../context/useDateFormatter';
 import { useStoredValue } from '../../context/useStoredValue';
 import type { TemplateId } from '../../data/templates';
 import type { StrategiesScreenProps } from '../../navigation/types';
@@ -23,7 +19,7 @@ import { normalizeName } from '../../utils/names';
 import { useDeletion } from '../hooks/useDeletion';
 import { useGate } from '../hooks/useGate';
 import { KeptItemsCard } from '../settings/KeptItemsCard';
-import { StrategyIcon } from './StrategyIcon';
+import { StrategyRow } from './StrategyRow';
 import { TemplateCarousel } from './TemplateCarousel';
 
 /** In a longer library, Compare and the templates move above the list, where they need no scrolling. */
@@ -31,38 +27,29 @@ const SHORT_LIBRARY_SIZE = 8;
 
 export function StrategyLibraryScreen({ navigation }: StrategiesScreenProps<'StrategyLibrary'>) {
   const { t } = useTranslation();
-  const { formatDate } = useDateFormatter();
   const runGated = useGate();
   const library = useStoredValue(useStores().strategies);
   const { requestDeletion, deletionDialog } = useDeletion('strategies');
   const [query, setQuery] = useState('');
+  // Typing goes on while the matching rows render.
+  const deferredQuery = useDeferredValue(query);
 
   const strategyCount = library.value.length;
-  const normalizedQuery = strategyCount === 0 ? '' : normalizeName(query);
+  const normalizedQuery = strategyCount === 0 ? '' : normalizeName(deferredQuery);
   const matches = library.value.filter(({ name }) => normalizeName(name).includes(normalizedQuery));
 
   function openEditor(templateId?: TemplateId) {
     runGated(() => navigation.navigate('StrategyEditor', { templateId }));
   }
 
+  function openStrategy({ id }: Strategy) {
+    runGated(() => navigation.navigate('StrategyDetail', { strategyId: id }));
+  }
+
   function renderStrategy({ item: strategy, index }: { item: Strategy; index: number }) {
-    const rule = strategy.locked
-      ? t('strategies.rulesHidden')
-      : t(`rules.sides.${strategy.rules.sideRule}.summary`);
     return (
       <FadeUp index={index}>
-        <SwipeToDelete itemName={strategy.name} onDelete={() => requestDeletion(strategy)}>
-          <ListCard>
-            <ListRow
-              leading={<StrategyIcon strategy={strategy} />}
-              title={strategy.name}
-              subtitle={t('strategies.rowSubtitle', { rule, date: formatDate(strategy.updatedAt) })}
-              onPress={() =>
-                runGated(() => navigation.navigate('StrategyDetail', { strategyId: strategy.id }))
-              }
-            />
-          </ListCard>
-        </SwipeToDelete>
+        <StrategyRow strategy={strategy} onOpen={openStrategy} onDelete={requestDeletion} />
       </FadeUp>
     );
   }

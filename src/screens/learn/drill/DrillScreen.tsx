@@ -1,4 +1,6 @@
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ScrollView } from 'react-native';
 
 import { Button } from '../../../components/common/Button';
 import { LoadBoundary } from '../../../components/common/LoadBoundary';
@@ -21,6 +23,12 @@ function DrillRound({ progress }: { progress: DrillProgress }) {
     useDrillRound(progress);
   const question = questions.at(questionIndex);
   const answer = answers.at(questionIndex);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function handleNext() {
+    advanceRound();
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }
 
   if (!question) {
     const misses = questions.filter((asked, index) => answers[index] !== getCorrectAnswer(asked));
@@ -36,7 +44,7 @@ function DrillRound({ progress }: { progress: DrillProgress }) {
   return (
     <>
       <QuestionSurface question={question} position={questionIndex + 1} total={questions.length} />
-      <ScreenScroll key={questionIndex}>
+      <ScreenScroll ref={scrollViewRef}>
         <AnswerButtons answer={answer} correctAnswer={getCorrectAnswer(question)} onAnswer={submitAnswer} />
         {answer && (
           <AnswerExplanation question={question} isCorrect={answer === getCorrectAnswer(question)} />
@@ -47,7 +55,7 @@ function DrillRound({ progress }: { progress: DrillProgress }) {
         <Button
           label={t(questionIndex === questions.length - 1 ? 'drill.seeResults' : 'drill.next')}
           disabled={!answer}
-          onPress={advanceRound}
+          onPress={handleNext}
         />
       </ScreenFooter>
     </>

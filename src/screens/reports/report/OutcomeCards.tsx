@@ -4,6 +4,7 @@ import { BarList } from '../../../components/charts/BarList';
 import { Legend } from '../../../components/charts/Legend';
 import { AppText } from '../../../components/common/AppText';
 import { Card } from '../../../components/common/Card';
+import { DeferredContent } from '../../../components/layout/DeferredContent';
 import { calculateOdds } from '../../../engine/odds';
 import { OUTCOMES } from '../../../engine/types';
 import type { StrategyReport } from '../../../stores/runs/runDetail';
@@ -52,12 +53,14 @@ export function OutcomeCards({ report, deckCount }: { report: StrategyReport; de
       >
         <BarList bars={betBars} />
       </Card>
-      <Card title={t('reports.handCount', { count: report.handsPlayed })}>
-        <BarList bars={handBars} />
-        <Legend
-          entries={[{ label: t('reports.exactOdds', { odds: oddsText }), color: 'text', swatch: 'tick' }]}
-        />
-      </Card>
+      <DeferredContent>
+        <Card title={t('reports.handCount', { count: report.handsPlayed })}>
+          <BarList bars={handBars} />
+          <Legend
+            entries={[{ label: t('reports.exactOdds', { odds: oddsText }), color: 'text', swatch: 'tick' }]}
+          />
+        </Card>
+      </DeferredContent>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '../../../components/common/ToastHost';
 import { buildOptions } from '../../../components/forms/Option';
 import { SegmentedControl } from '../../../components/forms/SegmentedControl';
+import { DeferredContent } from '../../../components/layout/DeferredContent';
 import { ScreenScroll } from '../../../components/layout/ScreenContent';
 import { HeaderIconButton } from '../../../components/layout/ScreenHeader';
 import { useServices, useStores } from '../../../context/AppContext';
@@ -72,8 +73,10 @@ export function ReportScreen({ navigation, route }: ReportsScreenProps<'Report'>
         ) : (
           <RiskView detail={runDetail} report={report} />
         )}
-        <RunSettingsCard detail={runDetail} strategyIds={[report.strategyId]} />
-        {view === 'overview' && <RuleSummary subject={report} />}
+        <DeferredContent>
+          <RunSettingsCard detail={runDetail} strategyIds={[report.strategyId]} />
+          {view === 'overview' && <RuleSummary subject={report} />}
+        </DeferredContent>
       </ScreenScroll>
     );
   }

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,37 +22,49 @@ interface ShoeResultListProps {
   onOpenShoe: (shoeIndex: number) => void;
 }
 
+interface ShoeResultRowProps extends ShoeRow, Pick<ShoeResultListProps, 'onOpenShoe'> {
+  isLast: boolean;
+}
+
+const ShoeResultRow = memo(function ShoeResultRow({
+  shoeIndex,
+  net,
+  balance,
+  isLast,
+  onOpenShoe,
+}: ShoeResultRowProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const cells = {
+    shoe: formatNumber(shoeIndex + 1),
+    net: formatSignedMoney(net),
+    balance: formatMoney(balance),
+  };
+  return (
+    <Touchable
+      aria-label={t('reports.shoeRow', cells)}
+      onPress={() => onOpenShoe(shoeIndex)}
+      style={[styles.row, isLast && styles.lastRow]}
+    >
+      <AppText variant="small" isFixed style={styles.numberCell}>
+        {cells.shoe}
+      </AppText>
+      <AppText variant="smallBold" align="right" isFixed style={styles.amountCell}>
+        {cells.net}
+      </AppText>
+      <AppText variant="small" color="secondaryText" align="right" isFixed style={styles.amountCell}>
+        {cells.balance}
+      </AppText>
+      <Icon name="chevron-forward" color="secondaryText" size={CHEVRON_SIZE} />
+    </Touchable>
+  );
+});
+
 export function ShoeResultList({ report: { bankroll, shoeNets }, header, onOpenShoe }: ShoeResultListProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const [order, setOrder] = useState<ShoeOrder>('dealt');
   const rows = listShoeRows(bankroll, shoeNets, order);
-
-  function renderRow({ item: row, index }: { item: ShoeRow; index: number }) {
-    const cells = {
-      shoe: formatNumber(row.shoeIndex + 1),
-      net: formatSignedMoney(row.net),
-      balance: formatMoney(row.balance),
-    };
-    return (
-      <Touchable
-        aria-label={t('reports.shoeRow', cells)}
-        onPress={() => onOpenShoe(row.shoeIndex)}
-        style={[styles.row, index === rows.length - 1 && styles.lastRow]}
-      >
-        <AppText variant="small" isFixed style={styles.numberCell}>
-          {cells.shoe}
-        </AppText>
-        <AppText variant="smallBold" align="right" isFixed style={styles.amountCell}>
-          {cells.net}
-        </AppText>
-        <AppText variant="small" color="secondaryText" align="right" isFixed style={styles.amountCell}>
-          {cells.balance}
-        </AppText>
-        <Icon name="chevron-forward" color="secondaryText" size={CHEVRON_SIZE} />
-      </Touchable>
-    );
-  }
 
   const listHeader = (
     <>
@@ -85,7 +97,9 @@ export function ShoeResultList({ report: { bankroll, shoeNets }, header, onOpenS
       data={rows}
       keyExtractor={(_, index) => String(index)}
       initialNumToRender={14}
-      renderItem={renderRow}
+      renderItem={({ item, index }) => (
+        <ShoeResultRow {...item} isLast={index === rows.length - 1} onOpenShoe={onOpenShoe} />
+      )}
       ListHeaderComponent={listHeader}
       contentContainerStyle={styles.list}
     />

@@ -6,6 +6,7 @@ import { Button } from '../../../components/common/Button';
 import { Card } from '../../../components/common/Card';
 import { showToast } from '../../../components/common/ToastHost';
 import { FormTextField } from '../../../components/forms/FormTextField';
+import { DeferredContent } from '../../../components/layout/DeferredContent';
 import { FormFooter, FormScreen, FormScroll } from '../../../components/layout/FormScreen';
 import { ScreenHeader } from '../../../components/layout/ScreenHeader';
 import { DEFAULT_RULES } from '../../../config/defaults';
@@ -87,16 +88,18 @@ export function StrategyEditorScreen({ navigation, route }: RootScreenProps<'Str
         </Card>
         <SideRuleCard form={form} />
         <StakingRuleCard form={form} />
-        <AmountsCard form={form} />
-        <Card>
-          <FormTextField
-            form={form}
-            name="notes"
-            label={t('editor.notes')}
-            multiline
-            returnKeyType="default"
-          />
-        </Card>
+        <DeferredContent>
+          <AmountsCard form={form} />
+          <Card>
+            <FormTextField
+              form={form}
+              name="notes"
+              label={t('editor.notes')}
+              multiline
+              returnKeyType="default"
+            />
+          </Card>
+        </DeferredContent>
       </FormScroll>
       <FormFooter>
         <Button label={t('common.save')} onPress={handleSave} />
