@@ -30,6 +30,8 @@ export function ScreenList<Item>({ contentContainerStyle, ...listProps }: FlatLi
     <FlatList
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
+      // Rows fade in one after another, so the lower ones can mount in the second batch.
+      initialNumToRender={6}
       windowSize={5}
       contentContainerStyle={[styles.content, contentContainerStyle]}
       ListHeaderComponentStyle={styles.section}
