@@ -20,6 +20,7 @@ import { createTextSchema } from '../../utils/inputSchemas';
 import { deckCountSchema } from '../../utils/runSettingsSchema';
 import { parseSeed } from '../../utils/text';
 import { useAction } from '../hooks/useAction';
+import { useDiscardGuard } from '../hooks/useDiscardGuard';
 import { useValidatedForm } from '../hooks/useValidatedForm';
 
 const MODE_ICONS = { manual: 'hand-left', random: 'shuffle', results: 'apps' } as const;
@@ -37,6 +38,7 @@ export function ShoeSetupScreen({ navigation }: RootScreenProps<'ShoeSetup'>) {
   const { t } = useTranslation();
   const { shoes } = useStores();
   const { form, createSubmitHandler } = useValidatedForm(setupSchema, INITIAL_DRAFT, ['seed']);
+  const { discardDialog, markSaved } = useDiscardGuard(form);
   const { control } = form;
   const { value: mode, onChange: setMode } = useController({ control, name: 'mode' }).field;
   const { value: deckCount, onChange: setDeckCount } = useController({ control, name: 'deckCount' }).field;
@@ -44,6 +46,7 @@ export function ShoeSetupScreen({ navigation }: RootScreenProps<'ShoeSetup'>) {
   const handleStart = useAction(
     createSubmitHandler(async (options) => {
       const shoeId = await shoes.startShoe(options, (number) => t('shoe.defaultName', { number }));
+      markSaved();
       navigation.replace('ShoeTable', { shoeId });
     }),
   );
@@ -73,6 +76,7 @@ export function ShoeSetupScreen({ navigation }: RootScreenProps<'ShoeSetup'>) {
       <FormFooter>
         <Button label={t('shoe.start')} onPress={handleStart} />
       </FormFooter>
+      {discardDialog}
     </FormScreen>
   );
 }

@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/common/Button';
@@ -57,7 +56,7 @@ export function StrategyEditorScreen({ navigation, route }: RootScreenProps<'Str
     initialDraft,
     FIELD_ORDER,
   );
-  const { discardDialog, markSaved } = useDiscardGuard(useFormState({ control: form.control }).isDirty);
+  const { discardDialog, markSaved } = useDiscardGuard(form);
 
   async function saveStrategy(content: StrategyContent) {
     const savedId = await (original

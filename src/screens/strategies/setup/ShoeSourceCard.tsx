@@ -42,7 +42,7 @@ function RandomShoeFields({ form }: { form: SetupForm }) {
         label={t('simulation.shoeCountPresets')}
         options={buildOptions(SHOE_COUNT_PRESETS, String)}
         value={shoeCount}
-        onChange={(preset) => form.setValue('shoeCount', preset, { shouldValidate: true })}
+        onChange={(preset) => form.setValue('shoeCount', preset, { shouldValidate: true, shouldDirty: true })}
       />
       <DeckCountTiles value={deckCount} onChange={setDeckCount} />
     </>

@@ -8,6 +8,7 @@ import type { SimulationOptions } from '../../../storage/records/preferenceRecor
 import type { Shoe } from '../../../storage/records/shoeRecord';
 import type { Strategy } from '../../../stores/strategies/strategy';
 import { useAction } from '../../hooks/useAction';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useGate } from '../../hooks/useGate';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { RunFooter } from './RunFooter';
@@ -43,7 +44,6 @@ export function SimulationForm({
 }: SimulationFormProps) {
   const { t } = useTranslation();
   const runGated = useGate();
-  const { startRun, runState } = useStartRun(initialOptions.seed);
   const [strategyIds, setStrategyIds] = useState(initialStrategyIds);
   const [shoeIds, setShoeIds] = useState(initialShoeIds);
 
@@ -55,6 +55,8 @@ export function SimulationForm({
     createSetupDraft(initialOptions),
     FIELD_ORDER,
   );
+  const { discardDialog, markSaved } = useDiscardGuard(form);
+  const { startRun, runState } = useStartRun(initialOptions.seed, markSaved);
 
   const handleRun = useAction(createSubmitHandler((options) => startRun(strategies, options, recordedShoes)));
 
@@ -91,6 +93,7 @@ export function SimulationForm({
         runState={runState}
         onRun={() => runGated(handleRun)}
       />
+      {discardDialog}
     </>
   );
 }

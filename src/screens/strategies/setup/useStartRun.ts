@@ -16,7 +16,7 @@ export type RunState = 'idle' | 'running' | 'failed' | 'other_run_active';
  * Starts a run from the setup form and shows its report. A retry replaces the attempt that failed.
  * `initialSeed` is what the form opened with.
  */
-export function useStartRun(initialSeed: string | null) {
+export function useStartRun(initialSeed: string | null, onOptionsSaved: () => void) {
   const { runs, simulation, simulationOptions } = useStores();
   const showFinishedRun = useShowFinishedRun();
   const [latestRunId, setLatestRunId] = useState<string>();
@@ -39,6 +39,7 @@ export function useStartRun(initialSeed: string | null) {
     const remembered = simulationOptions.getState().value;
     const randomOptions = { shoeCount, seed: seed === initialSeed ? remembered.seed : seed };
     await simulationOptions.saveValue({ ...(recordedShoes ? remembered : randomOptions), ...settings });
+    onOptionsSaved();
     const id = generateId();
     setLatestRunId(id);
     const strategyIds = strategies.map((strategy) => strategy.id);

@@ -16,6 +16,7 @@ import type { RootScreenProps } from '../../../navigation/types';
 import type { FileFailure, OutgoingFile } from '../../../services/files/FileService';
 import { useAction } from '../../hooks/useAction';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { PassphraseField } from './PassphraseField';
 import { newPassphraseSchema } from './passphraseSchema';
@@ -35,10 +36,12 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>) {
     { passphrase: '', confirmation: '' },
     ['passphrase', 'confirmation'],
   );
+  const { discardDialog, markSaved } = useDiscardGuard(form, { isSubmitting: isRunning });
 
   async function deliverFile(delivery: Delivery, file: OutgoingFile) {
     const result = await files[delivery](file);
     if (result === 'denied' || result === 'failed') setFailure(result);
+    if (result === 'saved' || result === 'closed') markSaved();
     if (result === 'saved') {
       showToast('success', t('transfer.saved'));
       navigation.goBack();
@@ -118,6 +121,7 @@ export function ExportScreen({ navigation, route }: RootScreenProps<'Export'>) {
           </Columns>
         )}
       </FormFooter>
+      {discardDialog}
     </FormScreen>
   );
 }

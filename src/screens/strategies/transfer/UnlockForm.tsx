@@ -10,6 +10,7 @@ import { useStoredValue } from '../../../context/useStoredValue';
 import type { ChosenFile } from '../../../stores/strategies/strategyTransfer';
 import { useAction } from '../../hooks/useAction';
 import { useCancellableTask } from '../../hooks/useCancellableTask';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useValidatedForm } from '../../hooks/useValidatedForm';
 import { useShowStrategy } from '../useShowStrategy';
 import { PassphraseField } from './PassphraseField';
@@ -31,6 +32,7 @@ export function UnlockForm({ file, onChooseAnother, onInvalidFile }: UnlockFormP
   const { form, createSubmitHandler } = useValidatedForm(enteredPassphraseSchema, { passphrase: '' }, [
     'passphrase',
   ]);
+  const { discardDialog, markSaved } = useDiscardGuard(form, { isSubmitting: isRunning });
   const earlierImport = library.find(
     (strategy) => strategy.locked && strategy.originHash === file.originHash,
   );
@@ -42,6 +44,7 @@ export function UnlockForm({ file, onChooseAnother, onInvalidFile }: UnlockFormP
     } else if (result?.kind === 'invalid_file') {
       onInvalidFile();
     } else if (result?.kind === 'imported') {
+      markSaved();
       showStrategy(result.strategyId);
       showToast('success', t('transfer.imported'));
     }
@@ -91,6 +94,7 @@ export function UnlockForm({ file, onChooseAnother, onInvalidFile }: UnlockFormP
           />
         )}
       </FormFooter>
+      {discardDialog}
     </>
   );
 }
