@@ -49,5 +49,5 @@ it('gives no new trial when the store shows a past purchase', async () => {
   await acceptNotice(services);
   await openTab('Settings');
 
-  expect(screen.getByText('Your subscription has ended')).toBeOnTheScreen();
+  expect(screen.getByText('Subscription ended')).toBeOnTheScreen();
 });

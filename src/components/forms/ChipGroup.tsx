@@ -4,6 +4,7 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/theme';
 import { createThemedStyles } from '../../styles/useTheme';
 import { AppText } from '../common/AppText';
 import { Touchable } from '../common/Touchable';
+import { useIsCompact } from '../layout/useIsCompact';
 import type { SelectorProps } from './Option';
 import { RadioGroup } from './RadioGroup';
 
@@ -14,10 +15,11 @@ interface ChipGroupProps<Value> extends SelectorProps<Value> {
 
 export function ChipGroup<Value>({ action, ...selectorProps }: ChipGroupProps<Value>) {
   const styles = useStyles();
+  const isCompact = useIsCompact();
 
   function renderChip(label: string, isSelected: boolean) {
     return (
-      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+      <View style={[styles.chip, isCompact && styles.compactChip, isSelected && styles.selectedChip]}>
         <AppText variant="smallBold" color={isSelected ? 'onFill' : 'text'} align="center">
           {label}
         </AppText>
@@ -47,5 +49,6 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.strongBorder,
     borderRadius: RADII.full,
   },
+  compactChip: { paddingHorizontal: SPACING.small },
   selectedChip: { borderColor: colors.accent, backgroundColor: colors.accent },
 }));

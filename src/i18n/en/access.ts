@@ -13,7 +13,7 @@ export const access = {
     trial_ended: 'Your free day has ended',
     subscribed: 'You are subscribed',
     grace: 'Payment problem',
-    expired: 'Your subscription has ended',
+    expired: 'Subscription ended',
   },
   trialEnds: 'Ends {{date}}, with\u00A0no\u00A0charge',
   hoursLeft: '{{hours, number}} h left',
