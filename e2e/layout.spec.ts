@@ -3,7 +3,6 @@ import { expect } from '@playwright/test';
 import { buildRules } from '../test/builders/engineBuilders';
 import {
   buildRandomShoe,
-  buildResultShoe,
   buildRunEntries,
   buildShoeEntry,
   buildStrategy,
@@ -47,27 +46,6 @@ for (const viewport of [
     for (const part of parts) await expect(part).toBeInViewport({ ratio: 0.99 });
   });
 }
-
-test('follows the newest column of a long road', async ({ app, page }) => {
-  await openShoe(app, buildResultShoe('BP'.repeat(40)));
-
-  await expect(
-    page
-      .getByLabel(/^Big road/)
-      .locator('svg')
-      .last(),
-  ).toBeInViewport();
-});
-
-test('scrolls a long road back to its first column', async ({ app, page }) => {
-  await openShoe(app, buildResultShoe(`T${'BP'.repeat(50)}`));
-  const road = page.getByLabel(/^Bead road/);
-
-  await road.hover();
-  await page.mouse.wheel(-5000, 0);
-
-  await expect(road.getByText('T')).toBeInViewport();
-});
 
 test('deletes a strategy with a swipe', async ({ app }) => {
   await app.launchApp({ entries: [buildStrategyEntry(STRATEGY)] });

@@ -2,7 +2,7 @@ import { LESSON_IDS, type LessonId, LESSONS } from '../../src/data/lessons';
 import { getCaseId, RULE_CASES } from '../../src/engine/ruleCases';
 import { DRILL_PROGRESS_RECORD, LESSON_PROGRESS_RECORD } from '../../src/storage/records/learningRecords';
 import { buildEntry } from '../../test/builders/recordBuilders';
-import { pressButton, type Scene, type Step } from './Scene';
+import { pressButton, type Scene, type Step, waitForText } from './Scene';
 
 function buildProgress() {
   const askedCases = RULE_CASES.filter((_, index) => index % 5 < 3);
@@ -24,7 +24,12 @@ function buildLessonScene(lessonId: LessonId): Scene {
   const dealWorkedHand = pressButton('learn.nextStep', LESSONS[lessonId].workedHand.length - 1);
   return {
     isDense: true,
-    steps: [pressButton(`lessons.list.${lessonId}.title`), dealWorkedHand, advanceRoadFigures],
+    steps: [
+      pressButton(`lessons.list.${lessonId}.title`),
+      waitForText('learn.workedHand'),
+      dealWorkedHand,
+      advanceRoadFigures,
+    ],
   };
 }
 

@@ -70,7 +70,7 @@ export function buildBigRoad(outcomes: readonly Outcome[]): BigRoadCell[] {
     else marks.push({ outcome, tieCount: 0 });
   }
   const positions = layOutMarks(marks.map(({ outcome }) => outcome));
-  return marks.map((mark, index) => ({ ...positions[index], ...mark }));
+  return marks.map((mark, index) => Object.assign(mark, positions[index]));
 }
 
 /** Returns the mark for the hand that gave the last of `streakLengths` its length, or null for no mark. */

@@ -9,17 +9,27 @@ import {
 } from './shoe';
 import type { Outcome, Rank } from './types';
 
-export type ResultEdit =
-  | { kind: 'append_results'; outcomes: Outcome[] }
-  | { kind: 'splice_results'; index: number; deleteCount: number; outcomes: Outcome[] };
+/** A negative `index` counts from the end. */
+export interface SpliceEdit {
+  kind: 'splice_results';
+  index: number;
+  deleteCount: number;
+  outcomes: Outcome[];
+}
 
 export type ShoeEdit =
-  ResultEdit | { kind: 'add_card'; rank: Rank } | { kind: 'deal_hand' | 'undo' | 'drop_pending_hand' };
+  | SpliceEdit
+  | { kind: 'append_results'; outcomes: Outcome[] }
+  | { kind: 'add_card'; rank: Rank }
+  | { kind: 'deal_hand' | 'undo' | 'drop_pending_hand' };
 
-/** Returns the edit that reverses applying `edit` to `outcomes`. A negative `index` counts from the end. */
-export function invertResultEdit(outcomes: readonly Outcome[], edit: ResultEdit): ResultEdit {
-  if (edit.kind === 'append_results')
-    return { kind: 'splice_results', index: -edit.outcomes.length, deleteCount: Infinity, outcomes: [] };
+/** Returns the edit that reverses appending `resultCount` results. */
+export function invertAppend(resultCount: number): SpliceEdit {
+  return { kind: 'splice_results', index: -resultCount, deleteCount: Infinity, outcomes: [] };
+}
+
+/** Returns the edit that reverses applying `edit` to `outcomes`. */
+export function invertSplice(outcomes: readonly Outcome[], edit: SpliceEdit): SpliceEdit {
   const removedOutcomes = outcomes.slice(edit.index, edit.index + edit.deleteCount);
   return { ...edit, deleteCount: edit.outcomes.length, outcomes: removedOutcomes };
 }

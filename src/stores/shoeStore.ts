@@ -1,4 +1,11 @@
-import { isEmpty, isExhausted, listOutcomes, type ShoeContent, type ShoeMode } from '../engine/shoe';
+import {
+  getTableState,
+  isEmpty,
+  isExhausted,
+  listOutcomes,
+  type ShoeContent,
+  type ShoeMode,
+} from '../engine/shoe';
 import { applyShoeEdit, type ShoeEdit } from '../engine/shoeEdits';
 import type { Services } from '../services/Services';
 import { type Shoe, SHOE_RECORD } from '../storage/records/shoeRecord';
@@ -57,6 +64,11 @@ export function createShoeStore({ clock }: Services) {
     return collection.applyRecord({ ...shoe, status: isExhausted(shoe) ? 'ended' : 'in_progress' });
   }
 
+  function hasPendingHand(id: string): boolean {
+    const shoe = collection.findItem(id);
+    return shoe !== undefined && shoe.mode !== 'results' && getTableState(shoe.cards).isMidHand;
+  }
+
   /** Drops an unfinished hand. A shoe without a complete hand is discarded. */
   async function endShoe(id: string): Promise<'saved' | 'discarded'> {
     const shoe = applyShoeEdit(getShoe(id), { kind: 'drop_pending_hand' });
@@ -77,5 +89,5 @@ export function createShoeStore({ clock }: Services) {
     return collection.saveRecord({ ...getShoe(id), name });
   }
 
-  return { ...collection, startShoe, editShoe, endShoe, discardIfEmpty, renameShoe };
+  return { ...collection, startShoe, editShoe, hasPendingHand, endShoe, discardIfEmpty, renameShoe };
 }

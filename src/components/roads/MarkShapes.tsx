@@ -42,7 +42,7 @@ function listCountedMarks(road: RoadName, marks: Mark[]): Mark[] {
   return road === 'big' ? marks.filter(({ tieCount }) => tieCount > 1) : [];
 }
 
-/** Returns the layers from bottom to top. Their number and order depend only on `road`. */
+/** Returns the layers from bottom to top. */
 function listLayers(road: RoadName, marks: Mark[], language: Language): Layer[] {
   const markLayers = OUTCOMES.map((color) => ({
     outline: MARK_OUTLINES[road],
@@ -91,17 +91,16 @@ export function MarkShapes({ road, marks }: { road: RoadName; marks: Mark[] }) {
   const language = useTranslation().i18n.language as Language;
   return (
     <>
-      {listLayers(road, marks, language).map(
-        (layer, index) =>
-          layer.positions.length > 0 && (
-            <LayerPath
-              key={index}
-              pathData={buildPathData(layer)}
-              strokeWidth={layer.outline.strokeWidth}
-              color={layer.color}
-            />
-          ),
-      )}
+      {listLayers(road, marks, language)
+        .filter(({ positions }) => positions.length > 0)
+        .map((layer, index) => (
+          <LayerPath
+            key={index}
+            pathData={buildPathData(layer)}
+            strokeWidth={layer.outline.strokeWidth}
+            color={layer.color}
+          />
+        ))}
       {listCountedMarks(road, marks).map((mark, index) => (
         <SvgLabel key={index} {...getCenter(mark)} size={9.5} weight={800} color="tie">
           {String(mark.tieCount)}

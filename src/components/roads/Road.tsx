@@ -12,6 +12,7 @@ const SPOKEN_MARK_COUNT = 6;
 interface RoadProps {
   road: RoadName;
   outcomes: readonly Outcome[];
+  /** Nothing is drawn until the parent has been measured and this is positive. */
   width: number;
   /** Cells shrink from this size until a whole number of columns fills `width`. */
   maxCellSize: number;
@@ -27,7 +28,7 @@ export function Road({ road, outcomes, width, maxCellSize, isAnimated = true }: 
   const marks = buildMarks(road, outcomes);
   // One point of tolerance keeps a rounded layout width from adding a column.
   const visibleColumnCount = Math.max(Math.ceil((width - 1) / maxCellSize), 1);
-  const cellSize = width === 0 ? maxCellSize : width / visibleColumnCount;
+  const cellSize = width > 0 ? width / visibleColumnCount : maxCellSize;
 
   const roadName = t(`roads.names.${road}`);
   const latestMarks = marks.slice(-SPOKEN_MARK_COUNT).map(({ value }) => markNames[value]);

@@ -38,7 +38,7 @@ export function RoadsPanel({ outcomes, isAnimated }: { outcomes: readonly Outcom
       <View key={roads[0]} style={styles.row}>
         {roads.map((road) => (
           <View key={road} style={styles.road}>
-            {hasCaptions && (
+            {hasCaptions && width > 0 && (
               <AppText variant="caption" color="secondaryText" allowFontScaling={false}>
                 {t(`roads.names.${road}`)}
               </AppText>
@@ -60,7 +60,7 @@ export function RoadsPanel({ outcomes, isAnimated }: { outcomes: readonly Outcom
     <Card style={styles.card}>
       <PageSelector pages={pages} value={page.name} onChange={setPageName} />
       <View onLayout={onLayout} style={styles.roads}>
-        {width > 0 && page.rows.map(renderRow)}
+        {page.rows.map(renderRow)}
       </View>
     </Card>
   );

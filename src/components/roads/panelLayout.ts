@@ -65,5 +65,6 @@ export function choosePages(height: number): RoadPage[] {
 }
 
 export function calculateCellSize(page: RoadPage, width: number, height: number): number {
-  return Math.max(Math.min(fitCellSize(page, height), width / MIN_COLUMN_COUNT), MIN_CELL_SIZE);
+  // A road can round its cells up slightly, and the spare point keeps its bottom line visible.
+  return Math.max(Math.min(fitCellSize(page, height - 1), width / MIN_COLUMN_COUNT), MIN_CELL_SIZE);
 }

@@ -1,6 +1,6 @@
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { type NativeScrollEvent, ScrollView, View } from 'react-native';
 
 import type { Outcome } from '../../engine/types';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../styles/theme';
@@ -10,6 +10,12 @@ import { Touchable } from '../common/Touchable';
 import { Bead } from './Bead';
 
 const RING_WIDTH = 2;
+const BEAD_GAP = 6;
+const BEAD_PITCH = MIN_TOUCH_SIZE + BEAD_GAP;
+
+/** Enough to fill the widest strip. */
+const INITIAL_BEAD_COUNT = 12;
+const OVERSCAN_BEAD_COUNT = 4;
 
 interface BeadStripProps {
   outcomes: readonly Outcome[];
@@ -45,17 +51,35 @@ const NumberedBead = memo(function NumberedBead({
 export function BeadStrip({ outcomes, showsNextSlot = false, onPressBead }: BeadStripProps) {
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
+
+  // Older beads mount when they are scrolled to. An inverted FlatList would render every cell for each result.
+  const [mountedCount, setMountedCount] = useState(INITIAL_BEAD_COUNT);
+  const startIndex = Math.max(outcomes.length - mountedCount, 0);
+
+  function mountVisibleBeads({ contentOffset, contentSize }: NativeScrollEvent) {
+    const requiredCount = Math.ceil((contentSize.width - contentOffset.x) / BEAD_PITCH) + OVERSCAN_BEAD_COUNT;
+    if (requiredCount > mountedCount) setMountedCount(requiredCount);
+  }
+
   return (
     <ScrollView
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+      onScroll={({ nativeEvent }) => mountVisibleBeads(nativeEvent)}
+      scrollEventThrottle={16}
       style={styles.strip}
       contentContainerStyle={styles.beads}
     >
-      {outcomes.map((outcome, index) => (
-        <NumberedBead key={index} index={index} outcome={outcome} onPress={onPressBead} />
+      {startIndex > 0 && <View style={{ width: startIndex * BEAD_PITCH - BEAD_GAP }} />}
+      {outcomes.slice(startIndex).map((outcome, offset) => (
+        <NumberedBead
+          key={startIndex + offset}
+          index={startIndex + offset}
+          outcome={outcome}
+          onPress={onPressBead}
+        />
       ))}
       {showsNextSlot && (
         <View aria-hidden style={[styles.ring, styles.nextSlot]}>
@@ -70,7 +94,7 @@ export function BeadStrip({ outcomes, showsNextSlot = false, onPressBead }: Bead
 
 const useStyles = createThemedStyles((colors) => ({
   strip: { height: 64, flexGrow: 0, marginHorizontal: -SPACING.large },
-  beads: { gap: 6, paddingHorizontal: SPACING.large },
+  beads: { gap: BEAD_GAP, paddingHorizontal: SPACING.large },
   ring: {
     width: MIN_TOUCH_SIZE,
     height: MIN_TOUCH_SIZE,

@@ -1,13 +1,16 @@
 import { z } from 'zod';
 
 import { RANK_COUNT } from '../../engine/shuffle';
-import { OUTCOMES } from '../../engine/types';
+import { type Outcome, OUTCOMES } from '../../engine/types';
 import { nameSchema } from '../../utils/inputSchemas';
 import { deckCountSchema } from '../../utils/runSettingsSchema';
 import { defineRecordType, timeSchema } from '../recordFormat';
 import { createIntegerListSchema } from './integerList';
 
 const cardsSchema = createIntegerListSchema(1, RANK_COUNT);
+const outcomesSchema = z.custom<Outcome[]>(
+  (list) => Array.isArray(list) && list.every((value: Outcome) => OUTCOMES.includes(value)),
+);
 
 const baseSchema = z.object({
   id: z.string(),
@@ -20,7 +23,7 @@ const baseSchema = z.object({
 export const shoeSchema = z.discriminatedUnion('mode', [
   baseSchema.extend({ mode: z.literal('manual'), cards: cardsSchema }),
   baseSchema.extend({ mode: z.literal('random'), cards: cardsSchema, seed: z.string() }),
-  baseSchema.extend({ mode: z.literal('results'), outcomes: z.array(z.enum(OUTCOMES)) }),
+  baseSchema.extend({ mode: z.literal('results'), outcomes: outcomesSchema }),
 ]);
 
 export type Shoe = z.output<typeof shoeSchema>;

@@ -68,6 +68,7 @@ function ResultReplay({ shoe, bets }: ReplayProps<ResultShoe>) {
   const { t } = useTranslation();
   const positions = listPositionsUpTo(shoe.outcomes.length);
   const playback = usePlayback(positions);
+  const { seekToStep } = playback;
 
   const outcomes = shoe.outcomes.slice(0, playback.position);
   const latestOutcome = outcomes.at(-1);
@@ -80,7 +81,7 @@ function ResultReplay({ shoe, bets }: ReplayProps<ResultShoe>) {
         <BeadStrip
           outcomes={outcomes}
           showsNextSlot={outcomes.length < shoe.outcomes.length}
-          onPressBead={(index) => playback.seekToStep(index + 1)}
+          onPressBead={(index) => seekToStep(index + 1)}
         />
         {bets ? (
           <TablePrompt {...describeBet(t, bets, handNumber - 1, outcomes.length > 0)} detail={result} />

@@ -5,14 +5,14 @@ import { DialogForm } from '../../../components/common/DialogForm';
 import { Field } from '../../../components/forms/Field';
 import { KeyRow } from '../../../components/table/Key';
 import { OutcomeKeys } from '../../../components/table/OutcomeKeys';
-import { type ResultEdit } from '../../../engine/shoeEdits';
+import { type SpliceEdit } from '../../../engine/shoeEdits';
 import type { Outcome } from '../../../engine/types';
 
 interface ResultDialogProps {
   index: number;
   outcome: Outcome;
   canInsert: boolean;
-  onEdit: (edit: ResultEdit) => void;
+  onEdit: (edit: SpliceEdit) => void;
   onClose: () => void;
 }
 

@@ -11,10 +11,11 @@ import { KeyRow, UndoKey } from '../../../components/table/Key';
 import { OutcomeKeys } from '../../../components/table/OutcomeKeys';
 import { TablePrompt } from '../../../components/table/TablePrompt';
 import { calculateMaxResultCount, type ResultShoe } from '../../../engine/shoe';
-import { invertResultEdit, type ResultEdit, type ShoeEdit } from '../../../engine/shoeEdits';
+import type { ShoeEdit } from '../../../engine/shoeEdits';
 import { SPACING } from '../../../styles/theme';
 import { PasteResultsDialog } from './PasteResultsDialog';
 import { ResultDialog } from './ResultDialog';
+import { useResultEdits } from './useResultEdits';
 
 /** The table of the results-only mode. */
 export function ResultTable({
@@ -27,20 +28,9 @@ export function ResultTable({
   const { t } = useTranslation();
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const [isPasting, setIsPasting] = useState(false);
-  const [undoStack, setUndoStack] = useState<ResultEdit[]>([]);
+  const { appendResults, spliceResults, undoEdit, canUndo } = useResultEdits(outcomes, onEdit);
   const freeCount = calculateMaxResultCount(deckCount) - outcomes.length;
   const isFull = freeCount === 0;
-
-  function editResults(edit: ResultEdit) {
-    setUndoStack((stack) => [...stack, invertResultEdit(outcomes, edit)]);
-    onEdit(edit);
-  }
-
-  /** Reverses the latest edit, or removes the last result when the shoe has none since it was opened. */
-  function handleUndo() {
-    setUndoStack(undoStack.slice(0, -1));
-    onEdit(undoStack.at(-1) ?? { kind: 'undo' });
-  }
 
   return (
     <>
@@ -69,11 +59,8 @@ export function ResultTable({
       <Scoreboard outcomes={outcomes} note={t('shoe.results.count', { count: outcomes.length })} />
       <ScreenFooter>
         <KeyRow isTall>
-          <OutcomeKeys
-            disabled={isFull}
-            onPress={(outcome) => editResults({ kind: 'append_results', outcomes: [outcome] })}
-          />
-          <UndoKey disabled={outcomes.length === 0 && undoStack.length === 0} onPress={handleUndo} />
+          <OutcomeKeys disabled={isFull} onPress={(outcome) => appendResults([outcome])} />
+          <UndoKey disabled={!canUndo} onPress={undoEdit} />
         </KeyRow>
       </ScreenFooter>
       {editedIndex !== null && (
@@ -81,14 +68,14 @@ export function ResultTable({
           index={editedIndex}
           outcome={outcomes[editedIndex]}
           canInsert={!isFull}
-          onEdit={editResults}
+          onEdit={spliceResults}
           onClose={() => setEditedIndex(null)}
         />
       )}
       <PasteResultsDialog
         isOpen={isPasting}
         maxCount={freeCount}
-        onAdd={(pasted) => editResults({ kind: 'append_results', outcomes: pasted })}
+        onAdd={appendResults}
         onClose={() => setIsPasting(false)}
       />
     </>

@@ -41,6 +41,11 @@ export function ShoeTableScreen({ navigation, route }: RootScreenProps<'ShoeTabl
     showToast('success', t(`shoe.endResults.${result}`));
   });
 
+  function handlePressEnd() {
+    if (shoes.hasPendingHand(shoeId)) setIsConfirmingEnd(true);
+    else handleEnd();
+  }
+
   if (!shoe) return null;
   const table = getTableState(shoe.mode === 'results' ? [] : shoe.cards);
 
@@ -52,7 +57,7 @@ export function ShoeTableScreen({ navigation, route }: RootScreenProps<'ShoeTabl
       >
         <HeaderButton
           label={t(shoe.status === 'ended' ? 'common.done' : 'shoe.end')}
-          onPress={() => (table.isMidHand ? setIsConfirmingEnd(true) : handleEnd())}
+          onPress={handlePressEnd}
         />
       </ScreenHeader>
       {shoe.mode === 'results' ? (
