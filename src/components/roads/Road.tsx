@@ -16,13 +16,12 @@ interface RoadProps {
   width: number;
   /** Cells shrink from this size until a whole number of columns fills `width`. */
   maxCellSize: number;
-  /** Whether a new mark scales in. */
-  isAnimated?: boolean;
 }
 
 /** One road with a spoken summary. */
-export function Road({ road, outcomes, width, maxCellSize, isAnimated = true }: RoadProps) {
+export function Road({ road, outcomes, width, maxCellSize }: RoadProps) {
   const { t } = useTranslation();
+  const roadName = t(`roads.names.${road}`);
   const markNames = useMemo(() => t('roads.marks', { returnObjects: true }), [t]);
 
   const marks = buildMarks(road, outcomes);
@@ -30,7 +29,6 @@ export function Road({ road, outcomes, width, maxCellSize, isAnimated = true }: 
   const visibleColumnCount = Math.max(Math.ceil((width - 1) / maxCellSize), 1);
   const cellSize = width > 0 ? width / visibleColumnCount : maxCellSize;
 
-  const roadName = t(`roads.names.${road}`);
   const latestMarks = marks.slice(-SPOKEN_MARK_COUNT).map(({ value }) => markNames[value]);
   const summary =
     marks.length === 0
@@ -45,7 +43,6 @@ export function Road({ road, outcomes, width, maxCellSize, isAnimated = true }: 
           marks={marks}
           visibleColumnCount={visibleColumnCount}
           cellSize={cellSize}
-          isAnimated={isAnimated}
         />
       )}
     </View>

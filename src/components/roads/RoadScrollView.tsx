@@ -11,7 +11,6 @@ interface RoadScrollViewProps {
   marks: Mark[];
   visibleColumnCount: number;
   cellSize: number;
-  isAnimated: boolean;
 }
 
 /** Returns the number of columns that show `mark` and one empty column after it. */
@@ -20,13 +19,7 @@ function countColumnsThrough({ column }: Mark): number {
 }
 
 /** Follows the newest mark, and scrolls back to the first column. */
-export function RoadScrollView({
-  road,
-  marks,
-  visibleColumnCount,
-  cellSize,
-  isAnimated,
-}: RoadScrollViewProps) {
+export function RoadScrollView({ road, marks, visibleColumnCount, cellSize }: RoadScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const newestMark = marks.at(-1);
   const columnCount = Math.max(visibleColumnCount, ...marks.map(countColumnsThrough));
@@ -53,13 +46,8 @@ export function RoadScrollView({
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={scrollToNewest}
     >
-      <RoadGrid
-        road={road}
-        marks={isAnimated ? marks.slice(0, -1) : marks}
-        columnCount={columnCount}
-        cellSize={cellSize}
-      />
-      {isAnimated && newestMark && (
+      <RoadGrid road={road} marks={marks.slice(0, -1)} columnCount={columnCount} cellSize={cellSize} />
+      {newestMark && (
         <NewestMark road={road} mark={newestMark} markCount={marks.length} cellSize={cellSize} />
       )}
     </ScrollView>

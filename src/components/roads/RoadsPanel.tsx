@@ -23,7 +23,7 @@ const PageSelector = memo(function PageSelector({ pages, ...valueProps }: PageSe
 });
 
 /** All five roads, sized to fill the height that the screen leaves. */
-export function RoadsPanel({ outcomes, isAnimated }: { outcomes: readonly Outcome[]; isAnimated: boolean }) {
+export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
   const { t } = useTranslation();
   const { width, height, onLayout } = useMeasuredSize();
   const [pageName, setPageName] = useState<RoadPage['name']>('main');
@@ -43,13 +43,7 @@ export function RoadsPanel({ outcomes, isAnimated }: { outcomes: readonly Outcom
                 {t(`roads.names.${road}`)}
               </AppText>
             )}
-            <Road
-              road={road}
-              outcomes={outcomes}
-              width={roadWidth}
-              maxCellSize={cellSize * scale}
-              isAnimated={isAnimated}
-            />
+            <Road road={road} outcomes={outcomes} width={roadWidth} maxCellSize={cellSize * scale} />
           </View>
         ))}
       </View>

@@ -11,12 +11,10 @@ import { RoadsPanel } from './RoadsPanel';
 interface ScoreboardProps {
   outcomes: readonly Outcome[];
   note: string;
-  /** Whether a new mark scales in. */
-  isAnimated?: boolean;
 }
 
 /** The tallies and roads, filling the space between the table surface and the footer. */
-export function Scoreboard({ outcomes, note, isAnimated = true }: ScoreboardProps) {
+export function Scoreboard({ outcomes, note }: ScoreboardProps) {
   // Most cards finish no hand.
   const shownOutcomes = useStableList(outcomes);
 
@@ -28,7 +26,7 @@ export function Scoreboard({ outcomes, note, isAnimated = true }: ScoreboardProp
           {note}
         </AppText>
       </SpacedRow>
-      <RoadsPanel outcomes={shownOutcomes} isAnimated={isAnimated} />
+      <RoadsPanel outcomes={shownOutcomes} />
     </View>
   );
 }

@@ -26,9 +26,9 @@ export function SideHand({ side, cards, isNext, isAnimated, outcome }: SideHandP
   const { t } = useTranslation();
   const styles = useStyles();
   const isCompact = useIsCompact();
+  const sideName = t(`game.outcomes.${side}`);
   const ranks = cards.map(({ rank }) => rank);
   const total = calculateTotal(ranks);
-  const sideName = t(`game.outcomes.${side}`);
   const summary =
     ranks.length === 0
       ? t('game.emptyHand', { side: sideName })

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/common/Button';
@@ -31,11 +31,9 @@ export function StrategyLibraryScreen({ navigation }: StrategiesScreenProps<'Str
   const library = useStoredValue(useStores().strategies);
   const { requestDeletion, deletionDialog } = useDeletion('strategies');
   const [query, setQuery] = useState('');
-  // Typing goes on while the matching rows render.
-  const deferredQuery = useDeferredValue(query);
 
   const strategyCount = library.value.length;
-  const normalizedQuery = strategyCount === 0 ? '' : normalizeName(deferredQuery);
+  const normalizedQuery = strategyCount === 0 ? '' : normalizeName(query);
   const matches = library.value.filter(({ name }) => normalizeName(name).includes(normalizedQuery));
 
   function openEditor(templateId?: TemplateId) {
