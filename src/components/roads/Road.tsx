@@ -16,10 +16,12 @@ interface RoadProps {
   width: number;
   /** Cells shrink from this size until a whole number of columns fills `width`. */
   maxCellSize: number;
+  /** Whether a new mark scales in. */
+  isAnimated?: boolean;
 }
 
 /** One road with a spoken summary. */
-export function Road({ road, outcomes, width, maxCellSize }: RoadProps) {
+export function Road({ road, outcomes, width, maxCellSize, isAnimated = true }: RoadProps) {
   const { t } = useTranslation();
   const roadName = t(`roads.names.${road}`);
   const markNames = useMemo(() => t('roads.marks', { returnObjects: true }), [t]);
@@ -43,6 +45,7 @@ export function Road({ road, outcomes, width, maxCellSize }: RoadProps) {
           marks={marks}
           visibleColumnCount={visibleColumnCount}
           cellSize={cellSize}
+          isAnimated={isAnimated}
         />
       )}
     </View>

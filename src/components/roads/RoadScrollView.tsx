@@ -11,6 +11,7 @@ interface RoadScrollViewProps {
   marks: Mark[];
   visibleColumnCount: number;
   cellSize: number;
+  isAnimated: boolean;
 }
 
 /** Returns the number of columns that show `mark` and one empty column after it. */
@@ -19,10 +20,17 @@ function countColumnsThrough({ column }: Mark): number {
 }
 
 /** Follows the newest mark, and scrolls back to the first column. */
-export function RoadScrollView({ road, marks, visibleColumnCount, cellSize }: RoadScrollViewProps) {
+export function RoadScrollView({
+  road,
+  marks,
+  visibleColumnCount,
+  cellSize,
+  isAnimated,
+}: RoadScrollViewProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const newestMark = marks.at(-1);
   const columnCount = Math.max(visibleColumnCount, ...marks.map(countColumnsThrough));
+  const isScrollable = columnCount > visibleColumnCount;
 
   // An older dragon tail can reach past the newest mark, so the target is that mark and not the content's
   // end.
@@ -33,10 +41,11 @@ export function RoadScrollView({ road, marks, visibleColumnCount, cellSize }: Ro
     scrollViewRef.current?.scrollTo({ x: scrollOffset, animated: false });
   }, [scrollOffset]);
   useEffect(() => {
+    if (!isScrollable) return undefined;
     // Scrolling needs the new layout, which the next frame has anyway.
     const frameId = requestAnimationFrame(scrollToNewest);
     return () => cancelAnimationFrame(frameId);
-  }, [scrollToNewest, marks.length]);
+  }, [isScrollable, scrollToNewest, marks.length]);
 
   return (
     <ScrollView
@@ -46,8 +55,13 @@ export function RoadScrollView({ road, marks, visibleColumnCount, cellSize }: Ro
       showsHorizontalScrollIndicator={false}
       onContentSizeChange={scrollToNewest}
     >
-      <RoadGrid road={road} marks={marks.slice(0, -1)} columnCount={columnCount} cellSize={cellSize} />
-      {newestMark && (
+      <RoadGrid
+        road={road}
+        marks={isAnimated ? marks.slice(0, -1) : marks}
+        columnCount={columnCount}
+        cellSize={cellSize}
+      />
+      {isAnimated && newestMark && (
         <NewestMark road={road} mark={newestMark} markCount={marks.length} cellSize={cellSize} />
       )}
     </ScrollView>

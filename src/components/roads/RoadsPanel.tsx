@@ -23,7 +23,7 @@ const PageSelector = memo(function PageSelector({ pages, ...valueProps }: PageSe
 });
 
 /** All five roads, sized to fill the height that the screen leaves. */
-export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
+export function RoadsPanel({ outcomes, isAnimated }: { outcomes: readonly Outcome[]; isAnimated: boolean }) {
   const { t } = useTranslation();
   const { width, height, onLayout } = useMeasuredSize();
   const [pageName, setPageName] = useState<RoadPage['name']>('main');
@@ -43,7 +43,13 @@ export function RoadsPanel({ outcomes }: { outcomes: readonly Outcome[] }) {
                 {t(`roads.names.${road}`)}
               </AppText>
             )}
-            <Road road={road} outcomes={outcomes} width={roadWidth} maxCellSize={cellSize * scale} />
+            <Road
+              road={road}
+              outcomes={outcomes}
+              width={roadWidth}
+              maxCellSize={cellSize * scale}
+              isAnimated={isAnimated}
+            />
           </View>
         ))}
       </View>

@@ -11,10 +11,12 @@ import { RoadsPanel } from './RoadsPanel';
 interface ScoreboardProps {
   outcomes: readonly Outcome[];
   note: string;
+  /** Whether a new mark scales in. */
+  isAnimated?: boolean;
 }
 
 /** The tallies and roads, filling the space between the table surface and the footer. */
-export function Scoreboard({ outcomes, note }: ScoreboardProps) {
+export function Scoreboard({ outcomes, note, isAnimated = true }: ScoreboardProps) {
   // Most cards finish no hand.
   const shownOutcomes = useStableList(outcomes);
 
@@ -26,7 +28,7 @@ export function Scoreboard({ outcomes, note }: ScoreboardProps) {
           {note}
         </AppText>
       </SpacedRow>
-      <RoadsPanel outcomes={shownOutcomes} />
+      <RoadsPanel outcomes={shownOutcomes} isAnimated={isAnimated} />
     </View>
   );
 }

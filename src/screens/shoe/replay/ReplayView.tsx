@@ -54,6 +54,7 @@ function CardReplay({ shoe, bets }: ReplayProps<CardShoe>) {
       <Scoreboard
         outcomes={outcomes}
         note={t('shoe.cardsLeft', { count: countRemainingCards({ ...shoe, cards }) })}
+        isAnimated={playback.isPlaying || stepSize === 'card'}
       />
       <PlaybackControls playback={playback} handNumber={handNumber} handCount={boundaries.length - 1}>
         <StepSizeSelector value={stepSize} onChange={setStepSize} />
@@ -88,7 +89,11 @@ function ResultReplay({ shoe, bets }: ReplayProps<ResultShoe>) {
           <TablePrompt title={result} />
         )}
       </Surface>
-      <Scoreboard outcomes={outcomes} note={t('shoe.results.count', { count: outcomes.length })} />
+      <Scoreboard
+        outcomes={outcomes}
+        note={t('shoe.results.count', { count: outcomes.length })}
+        isAnimated={playback.isPlaying}
+      />
       <PlaybackControls playback={playback} handNumber={handNumber} handCount={shoe.outcomes.length} />
     </>
   );
