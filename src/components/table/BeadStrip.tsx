@@ -52,7 +52,7 @@ export function BeadStrip({ outcomes, showsNextSlot = false, onPressBead }: Bead
   const styles = useStyles();
   const scrollViewRef = useRef<ScrollView>(null);
 
-  // Older beads mount when they are scrolled to. An inverted FlatList would render every cell for each result.
+  // Older beads mount on scrolling. An inverted FlatList would render every cell for each result.
   const [mountedCount, setMountedCount] = useState(INITIAL_BEAD_COUNT);
   const startIndex = Math.max(outcomes.length - mountedCount, 0);
 
