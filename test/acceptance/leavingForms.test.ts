@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildStrategyEntry } from '../builders/recordBuilders';
-import { fillFields, launchApp, openTab, pressButtons, selectOption } from './appDriver';
+import { advanceTime, fillFields, launchApp, openTab, pressButtons, selectOption } from './appDriver';
 import { openSetup, startPausedRun } from './runDriver';
 import { createSharedFile, prepareExport, prepareImport, SHARED_STRATEGY } from './transferDriver';
 
@@ -58,6 +58,17 @@ it('leaves Simulation setup without asking once the run has started', async () =
   expect(screen.queryByLabelText('Seed (optional)')).not.toBeOnTheScreen();
 });
 
+it('opens the report when a field loses focus after the run has started', async () => {
+  const { simulation } = await startPausedRun();
+  fireEvent(screen.getByLabelText('Seed (optional)'), 'blur');
+  await advanceTime();
+
+  simulation.resumeChunk();
+  await advanceTime();
+
+  expect(screen.getByLabelText(/^Net result: /)).toBeOnTheScreen();
+});
+
 it('asks before leaving Export with a typed passphrase', async () => {
   await openLibrary();
   await prepareExport();
@@ -74,6 +85,17 @@ it('leaves Export without asking after the file was shared', async () => {
   await pressButtons('Share', 'Close');
 
   expect(screen.queryByLabelText('Passphrase')).not.toBeOnTheScreen();
+});
+
+it('asks before leaving Export with a passphrase typed after sharing', async () => {
+  await openLibrary();
+  await prepareExport();
+  await pressButtons('Share');
+  await fillFields({ Passphrase: 'testpass2' });
+
+  await pressButtons('Close');
+
+  expect(screen.getByText(DISCARD_TITLE)).toBeOnTheScreen();
 });
 
 it('asks before leaving Import with a typed passphrase', async () => {

@@ -1,5 +1,5 @@
 import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,11 +7,11 @@ import { ConfirmDialog } from '../../components/common/ConfirmDialog';
 import { useRootNavigation } from './useRootNavigation';
 
 /**
- * Asks before any way of leaving a changed form. Call `markSaved` before leaving after a save.
- * While `isSubmitting`, leaving cancels the submission at once, because it could finish behind the question.
+ * Asks before any way of leaving a changed form. `markSaved` allows leaving until a value changes again.
+ * While `isSubmitting`, leaving cancels the submission, because it could finish while the dialog is open.
  */
 export function useDiscardGuard<Draft extends FieldValues, Output>(
-  { control }: UseFormReturn<Draft, unknown, Output>,
+  { control, subscribe }: UseFormReturn<Draft, unknown, Output>,
   { isSubmitting = false } = {},
 ) {
   const { t } = useTranslation();
@@ -19,6 +19,13 @@ export function useDiscardGuard<Draft extends FieldValues, Output>(
   const { isDirty } = useFormState({ control });
   const isSavedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
+
+  useEffect(() => {
+    function markUnsaved() {
+      isSavedRef.current = false;
+    }
+    return subscribe({ formState: { values: true }, callback: markUnsaved });
+  }, [subscribe]);
 
   usePreventRemove(isDirty && !isSubmitting, ({ data }) => {
     if (isSavedRef.current) navigation.dispatch(data.action);
