@@ -23,6 +23,11 @@ export const SHOE_SCENES: Record<string, Scene> = {
   'shoe-rename': buildScene([openMenu, pressButton('shoe.rename')]),
   'shoe-delete': buildScene([openMenu, pressButton('shoe.delete')]),
   'shoe-setup': buildScene([NEW_SHOE, selectOption('shoe.modes.random.name')]),
+  'shoe-setup-discard': buildScene([
+    NEW_SHOE,
+    selectOption('shoe.modes.random.name'),
+    pressButton('common.back'),
+  ]),
   'table-empty': buildScene([NEW_SHOE, pressButton('shoe.start')]),
   'table-manual': buildScene([openShoe(1)], DENSE),
   'table-finished-hand': buildScene([openShoe(1), pressRow('8'), selectOption('roads.pages.derived')], DENSE),

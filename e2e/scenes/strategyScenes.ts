@@ -80,6 +80,11 @@ export const STRATEGY_SCENES: Record<string, Scene> = {
     DENSE,
   ),
   setup: buildScene(OPEN_SETUP, DENSE),
+  'setup-discard': buildScene([
+    ...OPEN_SETUP,
+    fillField('simulation.shoeCount', '50'),
+    pressButton('common.back'),
+  ]),
   'setup-errors': buildScene([
     ...OPEN_SETUP,
     fillField('simulation.shoeCount', '1,00'),
@@ -111,6 +116,7 @@ export const STRATEGY_SCENES: Record<string, Scene> = {
     openTab('reports'),
   ]),
   export: buildScene([...OPEN_EXPORT, TYPE_PASSPHRASE, SAVE]),
+  'export-discard': buildScene([...OPEN_EXPORT, TYPE_PASSPHRASE, pressButton('common.close')]),
   'export-working': buildScene([
     ...OPEN_EXPORT,
     TYPE_PASSPHRASE,
@@ -120,6 +126,7 @@ export const STRATEGY_SCENES: Record<string, Scene> = {
   ]),
   'export-locked': buildScene([pressRow(LOCKED_NAME), pressButton('transfer.exportTitle')]),
   import: buildScene([IMPORT]),
+  'import-discard': buildScene([IMPORT, CHOOSE_FILE, TYPE_PASSPHRASE, pressButton('common.close')]),
   'import-invalid': buildScene([
     IMPORT,
     chooseFile('notes.txt', 'text'),
