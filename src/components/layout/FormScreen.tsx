@@ -10,7 +10,7 @@ const FIELD_CLEARANCE = 56;
 
 const FooterContext = createContext({ height: 0, setHeight: (_height: number) => {} });
 
-/** The frame of a screen with text fields. Only these pay for following the keyboard. */
+/** The frame of a screen with text fields. It passes the height of `FormFooter` to `FormScroll`. */
 export function FormScreen({ children }: { children: ReactNode }) {
   const [height, setHeight] = useState(0);
   return (

@@ -42,7 +42,7 @@ export function RoadScrollView({
   }, [scrollOffset]);
   useEffect(() => {
     if (!isScrollable) return undefined;
-    // Scrolling needs the new layout, which the next frame has anyway.
+    // `scrollTo` needs the new content size. Calling it in the next frame avoids a synchronous layout.
     const frameId = requestAnimationFrame(scrollToNewest);
     return () => cancelAnimationFrame(frameId);
   }, [isScrollable, scrollToNewest, marks.length]);

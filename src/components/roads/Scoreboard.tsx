@@ -17,7 +17,7 @@ interface ScoreboardProps {
 
 /** The tallies and roads, filling the space between the table surface and the footer. */
 export function Scoreboard({ outcomes, note, isAnimated = true }: ScoreboardProps) {
-  // Most cards finish no hand.
+  // `outcomes` is a new array after each card, but its elements change only when a hand finishes.
   const shownOutcomes = useStableList(outcomes);
 
   return (

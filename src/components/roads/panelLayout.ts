@@ -65,6 +65,6 @@ export function choosePages(height: number): RoadPage[] {
 }
 
 export function calculateCellSize(page: RoadPage, width: number, height: number): number {
-  // A road can round its cells up slightly, and the spare point keeps its bottom line visible.
+  // `Road` can round the cell size up, so one point of `height` is reserved for its bottom border.
   return Math.max(Math.min(fitCellSize(page, height - 1), width / MIN_COLUMN_COUNT), MIN_CELL_SIZE);
 }
